@@ -1,0 +1,35 @@
+const { transform } = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'lucide-react-native',
+  'nativewind',
+  '@shopify/flash-list',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  testTimeout: 60_000,
+  modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/empty-module.js',
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@assets/(.*)$': '<rootDir>/assets/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
+  transform: {
+    '\\.mjs$': transform['\\.[jt]sx?$'],
+    '\\.(pmtiles|pbf)$': 'jest-expo/src/preset/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};

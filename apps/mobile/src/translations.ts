@@ -1,0 +1,13 @@
+import common from '@/shared/i18n/locales';
+
+/** Every i18next namespace, by name. */
+export const translations = {
+  common,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: { [Name in keyof typeof translations]: (typeof translations)[Name]['pt-BR'] };
+  }
+}
