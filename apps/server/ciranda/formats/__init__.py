@@ -1,0 +1,1 @@
+"""Pure parsers and formatters of Brazilian identifiers and payment codes."""
