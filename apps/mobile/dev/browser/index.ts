@@ -1,0 +1,39 @@
+import type { Services } from '@/services';
+
+import { buildApiUrl } from '../environment';
+import { contacts } from './contacts';
+import { imagePicker } from './image-picker';
+import { readDevSetting } from './settings';
+import { sharing } from './sharing';
+
+const resolveImmediately = () => Promise.resolve();
+
+export function createServices(): Services {
+  return {
+    contacts,
+    crashReporter: { reportError: console.error, recordFailedRequest: console.debug },
+    deviceName: 'Navegador',
+    imagePicker,
+    keepAwake: { activate: resolveImmediately, deactivate: resolveImmediately },
+    localAuthentication: {
+      isEnrolled: async () => true,
+      authenticate: async () => readDevSetting('localAuthentication') !== 'denied',
+    },
+    screenProtection: {
+      preventCapture: resolveImmediately,
+      allowCapture: resolveImmediately,
+      enableAppSwitcherProtection: resolveImmediately,
+    },
+    secureStorage: {
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      removeItem: async (key) => localStorage.removeItem(key),
+    },
+    sharing,
+    speech: { speak: (text) => console.info(`speech: ${text}`) },
+  };
+}
+
+export function getApiUrl(): string {
+  return readDevSetting('apiUrl') ?? buildApiUrl(location.hostname);
+}

@@ -1,0 +1,29 @@
+import Constants from 'expo-constants';
+import { modelName } from 'expo-device';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { speak } from 'expo-speech';
+import { Platform } from 'react-native';
+
+import type { Services } from '../types';
+import { contacts } from './contacts';
+import { createCrashReporter } from './crash-reporter';
+import { imagePicker } from './image-picker';
+import { localAuthentication } from './local-authentication';
+import { screenProtection } from './screen-protection';
+import { secureStorage } from './secure-storage';
+import { sharing } from './sharing';
+
+export function createDeviceServices(): Services {
+  return {
+    contacts,
+    crashReporter: createCrashReporter(Constants.expoConfig?.extra?.bugsnag?.apiKey),
+    deviceName: modelName ?? Platform.OS,
+    imagePicker,
+    keepAwake: { activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake },
+    localAuthentication,
+    screenProtection,
+    secureStorage,
+    sharing,
+    speech: { speak: (text, language) => speak(text, { language }) },
+  };
+}

@@ -1,0 +1,3 @@
+export { ServicesContext, useServices } from './context';
+export { useKeepAwake, usePreventScreenCapture } from './hooks';
+export type * from './types';
