@@ -1,5 +1,7 @@
 import type { KeyValueStorage, Services } from '@/services';
 
+import { createFakeCamera } from './fake-camera';
+
 export const FAKE_PHOTO = {
   uri: 'file:///photo.jpg',
   file: { uri: 'file:///photo.jpg', name: 'photo.jpg', type: 'image/jpeg' },
@@ -19,6 +21,7 @@ const mockResolved = <Value>(value?: Value) => jest.fn().mockResolvedValue(value
 /** Every device capability as a Jest mock that succeeds. */
 export function createFakeServices(): Services {
   return {
+    camera: createFakeCamera(),
     contacts: {
       getPermission: mockResolved('undetermined'),
       requestPermission: mockResolved('granted'),

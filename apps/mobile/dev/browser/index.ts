@@ -1,6 +1,7 @@
 import type { Services } from '@/services';
 
 import { buildApiUrl } from '../environment';
+import { camera } from './camera';
 import { contacts } from './contacts';
 import { imagePicker } from './image-picker';
 import { readDevSetting } from './settings';
@@ -10,6 +11,7 @@ const resolveImmediately = () => Promise.resolve();
 
 export function createServices(): Services {
   return {
+    camera,
     contacts,
     crashReporter: { reportError: console.error, recordFailedRequest: console.debug },
     deviceName: 'Navegador',

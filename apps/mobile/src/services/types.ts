@@ -1,4 +1,4 @@
-import type { RefObject } from 'react';
+import type { ComponentType, RefObject } from 'react';
 import type { View } from 'react-native';
 
 /** `blocked` means that the system shows no further prompt, so only its settings can grant it. */
@@ -45,6 +45,22 @@ export interface ImagePicker {
   pickFromGallery(): Promise<ImagePickerResult>;
 }
 
+export interface ScannerViewProps {
+  isTorchOn: boolean;
+  /** Called for every frame that holds a QR code or an ITF barcode. */
+  onScan(text: string): void;
+  onUnavailable(): void;
+}
+
+export interface Camera {
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
+  /** The back camera's live picture, which fills its parent. */
+  ScannerView: ComponentType<ScannerViewProps>;
+  /** Returns the text of the first code in the image, or null when it has none. */
+  scanImage(uri: string): Promise<string | null>;
+}
+
 export interface SharedFile {
   fileName: string;
   mimeType: string;
@@ -87,6 +103,7 @@ export interface CrashReporter {
 
 /** The device capabilities that an entry point passes to `registerApp`. */
 export interface Services {
+  camera: Camera;
   contacts: Contacts;
   crashReporter: CrashReporter;
   deviceName: string;

@@ -5,6 +5,7 @@ import { speak } from 'expo-speech';
 import { Platform } from 'react-native';
 
 import type { Services } from '../types';
+import { camera } from './camera';
 import { contacts } from './contacts';
 import { createCrashReporter } from './crash-reporter';
 import { imagePicker } from './image-picker';
@@ -15,6 +16,7 @@ import { sharing } from './sharing';
 
 export function createDeviceServices(): Services {
   return {
+    camera,
     contacts,
     crashReporter: createCrashReporter(Constants.expoConfig?.extra?.bugsnag?.apiKey),
     deviceName: modelName ?? Platform.OS,
