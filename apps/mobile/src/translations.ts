@@ -1,8 +1,10 @@
+import ui from '@/shared/components/ui/locales';
 import common from '@/shared/i18n/locales';
 
 /** Every i18next namespace, by name. */
 export const translations = {
   common,
+  ui,
 };
 
 declare module 'i18next' {

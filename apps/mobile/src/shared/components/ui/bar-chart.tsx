@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
+import Svg, { G, Rect, Text as SvgText } from 'react-native-svg';
+
+import { playHaptic } from '@/shared/lib/haptics';
+import { fontFamilies, useTheme, type ColorToken } from '@/shared/theme';
+
+const PLOT_HEIGHT = 96;
+const AXIS_HEIGHT = 24;
+const MIN_BAR_HEIGHT = 3;
+const MAX_BAR_WIDTH = 11;
+const MIN_LABEL_WIDTH = 36;
+
+export interface BarGroup {
+  label: string;
+  /** One value per series. */
+  values: number[];
+}
+
+interface BarChartProps {
+  label: string;
+  groups: BarGroup[];
+  seriesColors: ColorToken[];
+  selectedIndex: number | null;
+  /** Receives the group under the finger, and null on release. */
+  onSelectIndex: (index: number | null) => void;
+  /** What a screen reader says for the current selection. */
+  valueText: string;
+}
+
+function Plot({ groups, seriesColors, selectedIndex, width }: BarChartProps & { width: number }) {
+  const { colors } = useTheme();
+  const groupWidth = width / groups.length;
+  const barStep = Math.min(MAX_BAR_WIDTH + 3, (groupWidth * 0.8) / seriesColors.length);
+  const barWidth = barStep * 0.8;
+  const maxValue = Math.max(1, ...groups.flatMap((group) => group.values));
+  const labelInterval = Math.ceil(MIN_LABEL_WIDTH / groupWidth);
+
+  const renderBar = (color: ColorToken, value: number, seriesIndex: number) => {
+    const height = Math.max(MIN_BAR_HEIGHT, (value / maxValue) * PLOT_HEIGHT);
+    return (
+      <Rect
+        key={seriesIndex}
+        x={(seriesIndex - (seriesColors.length - 1) / 2) * barStep - barWidth / 2}
+        y={PLOT_HEIGHT - height}
+        width={barWidth}
+        height={height}
+        rx={Math.min(4, barWidth / 2, height / 2)}
+        fill={value > 0 ? colors[color] : colors.border}
+      />
+    );
+  };
+
+  return (
+    <Svg width={width} height={PLOT_HEIGHT + AXIS_HEIGHT}>
+      {groups.map((group, index) => (
+        <G
+          key={index}
+          transform={`translate(${(index + 0.5) * groupWidth} 0)`}
+          opacity={selectedIndex === null || selectedIndex === index ? 1 : 0.3}
+        >
+          {seriesColors.map((color, seriesIndex) => renderBar(color, group.values[seriesIndex] ?? 0, seriesIndex))}
+          {index % labelInterval === Math.floor(labelInterval / 2) && (
+            <SvgText
+              y={PLOT_HEIGHT + 19}
+              textAnchor="middle"
+              fontSize={11}
+              fontFamily={fontFamilies.medium}
+              fill={colors.mutedText}
+            >
+              {group.label}
+            </SvgText>
+          )}
+        </G>
+      ))}
+    </Svg>
+  );
+}
+
+/** Grouped bars whose selection follows the finger, or a screen reader's swipe up and down. */
+export function BarChart(props: BarChartProps) {
+  const { label, groups, selectedIndex, onSelectIndex, valueText } = props;
+  const [width, setWidth] = useState(0);
+
+  const selectIndex = (unclampedIndex: number) => {
+    const index = Math.min(groups.length - 1, Math.max(0, unclampedIndex));
+    if (index === selectedIndex) return;
+    playHaptic('selection');
+    onSelectIndex(index);
+  };
+  const handleTouch = ({ nativeEvent }: GestureResponderEvent) =>
+    selectIndex(Math.floor((nativeEvent.locationX / width) * groups.length));
+  const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent) =>
+    selectIndex((selectedIndex ?? -1) + (nativeEvent.actionName === 'increment' ? 1 : -1));
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={handleAccessibilityAction}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={handleTouch}
+      onResponderMove={handleTouch}
+      onResponderRelease={() => onSelectIndex(null)}
+      onResponderTerminate={() => onSelectIndex(null)}
+      style={{ height: PLOT_HEIGHT + AXIS_HEIGHT }}
+    >
+      <View className="pointer-events-none">{width > 0 && <Plot {...props} width={width} />}</View>
+    </View>
+  );
+}

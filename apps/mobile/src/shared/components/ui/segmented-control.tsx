@@ -1,0 +1,49 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { playHaptic } from '@/shared/lib/haptics';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface SegmentedControlProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  className,
+}: SegmentedControlProps<Value>) {
+  const selectValue = (nextValue: Value) => {
+    playHaptic('selection');
+    onChange(nextValue);
+  };
+
+  return (
+    <View role="tablist" className={clsx('flex-row rounded-full bg-muted p-1', className)}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={{ top: 4, bottom: 4 }}
+            isRepeatable
+            className={clsx('min-h-9 flex-1 justify-center rounded-full px-2', isSelected && 'bg-surface')}
+            onPress={() => selectValue(option.value)}
+          >
+            <Text variant="label" color={isSelected ? 'text' : 'mutedText'} className="text-center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
