@@ -1,0 +1,6 @@
+"""Approximate request limits in Redis. Credential attempts, which must be exact, are counted in PostgreSQL."""
+
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+
+limiter = Limiter(get_remote_address, in_memory_fallback_enabled=True)

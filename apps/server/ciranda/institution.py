@@ -1,0 +1,3 @@
+"""How receipts name this institution."""
+
+INSTITUTION_NAME = "Ciranda"

@@ -1,0 +1,39 @@
+"""Row locks of the ledger. The order is: transfers, then accounts."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.dialects.postgresql import array
+from sqlalchemy.orm import aliased
+
+from ciranda.database import db, lock_rows
+from ciranda.ledger.errors import TransferStatusError
+from ciranda.ledger.models import KINDS_WITHOUT_STORED_BALANCE, Account, LedgerTransfer, TransferStatus
+
+RequestedAccount = aliased(Account)
+
+ACCOUNT_AND_PARENT_IDS = select(func.unnest(array([RequestedAccount.id, RequestedAccount.parent_account_id]))).where(
+    RequestedAccount.id.in_(bindparam("account_ids"))
+)
+LOCK_ACCOUNTS = lock_rows(
+    select(Account)
+    .where(Account.id.in_(ACCOUNT_AND_PARENT_IDS), Account.kind.not_in(KINDS_WITHOUT_STORED_BALANCE))
+    .order_by(Account.id)
+)
+
+
+def lock_accounts(account_ids: Collection[UUID]) -> dict[UUID, Account]:
+    """Lock the balance-storing accounts among `account_ids`, and their parents, in one statement.
+
+    Locking once, in id order, prevents deadlocks. A parent is included because it receives a closed account's credits.
+    """
+    accounts = db.session.scalars(LOCK_ACCOUNTS, {"account_ids": list(account_ids)})
+    return {account.id: account for account in accounts}
+
+
+def lock_transfer(transfer_id: UUID, expected_status: TransferStatus) -> LedgerTransfer:
+    transfer = db.session.scalars(lock_rows(select(LedgerTransfer).where(LedgerTransfer.id == transfer_id))).one()
+    if transfer.status is not expected_status:
+        raise TransferStatusError(transfer.id, transfer.status, expected_status)
+    return transfer

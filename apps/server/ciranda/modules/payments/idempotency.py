@@ -1,0 +1,115 @@
+"""Runs an operation at most once for each `(user, Idempotency-Key)`."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from http import HTTPStatus
+from typing import Any
+from uuid import UUID
+
+from pydantic_core import to_jsonable_python
+from sqlalchemy.dialects.postgresql import insert
+
+from ciranda.database import db
+from ciranda.errors import CodedError, ConflictError, RateLimitError
+from ciranda.modules.payments.models import IdempotencyRecord
+from ciranda.modules.users.errors import PinLockedError
+from ciranda.modules.users.models import User
+
+# These say nothing about the request itself, so the same key may succeed later.
+TRANSIENT_ERRORS = (PinLockedError, RateLimitError)
+
+INSERT_RECORD = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord)
+
+
+@dataclass(frozen=True)
+class IdempotentRequest:
+    user: User
+    key: str
+    request_hash: str
+
+
+@dataclass(frozen=True)
+class Outcome:
+    """What an operation created."""
+
+    # The statement row whose receipt the app shows.
+    transaction_id: UUID | None = None
+    resource_id: UUID | None = None
+    # Set by `start_partner_payment`.
+    partner_transfer_id: UUID | None = None
+
+
+class IdempotencyKeyReusedError(ConflictError):
+    code = "idempotency_key_reused"
+
+    def __init__(self, key: str) -> None:
+        super().__init__(f"key={key} was used for a different request")
+
+
+class StoredRefusalError(CodedError):
+    """Repeats the refusal that a key's first request met."""
+
+    def __init__(self, refusal: dict[str, Any]) -> None:
+        super().__init__(f"replayed refusal code={refusal['code']}", **refusal["details"])
+        self.code = refusal["code"]
+        self.status_code = HTTPStatus(refusal["status_code"])
+
+
+def find_record(user_id: UUID, key: str) -> IdempotencyRecord | None:
+    return db.session.get(IdempotencyRecord, (user_id, key))
+
+
+def find_outcome(request: IdempotentRequest) -> Outcome | None:
+    """Return the outcome of a known key, or raise its stored refusal."""
+    record = find_record(request.user.id, request.key)
+    return None if record is None else replay_record(request, record)
+
+
+def run_once(request: IdempotentRequest, operation: Callable[[], Outcome]) -> Outcome:
+    """Run `operation` and commit it together with the key. A parallel request with that key waits, then replays it."""
+    record = insert_record(request)
+    if record is None:
+        return replay_committed_record(request)
+
+    try:
+        outcome = operation()
+    except TRANSIENT_ERRORS:
+        raise
+    except CodedError as error:
+        db.session.rollback()
+        if insert_record(request, refusal=serialize_refusal(error)) is None:
+            return replay_committed_record(request)
+        db.session.commit()
+        raise
+
+    record.transaction_id = outcome.transaction_id
+    record.resource_id = outcome.resource_id
+    record.partner_transfer_id = outcome.partner_transfer_id
+    db.session.commit()
+    return outcome
+
+
+def insert_record(request: IdempotentRequest, refusal: dict[str, Any] | None = None) -> IdempotencyRecord | None:
+    """Return None when the key already exists."""
+    values = {"user_id": request.user.id, "key": request.key, "request_hash": request.request_hash, "refusal": refusal}
+    return db.session.scalar(INSERT_RECORD, values)
+
+
+def serialize_refusal(error: CodedError) -> dict[str, Any]:
+    return {"code": error.code, "status_code": error.status_code, "details": to_jsonable_python(error.details)}
+
+
+def replay_committed_record(request: IdempotentRequest) -> Outcome:
+    return replay_record(request, db.session.get_one(IdempotencyRecord, (request.user.id, request.key)))
+
+
+def replay_record(request: IdempotentRequest, record: IdempotencyRecord) -> Outcome:
+    if record.request_hash != request.request_hash:
+        raise IdempotencyKeyReusedError(request.key)
+    if record.refusal is not None:
+        raise StoredRefusalError(record.refusal)
+    return read_outcome(record)
+
+
+def read_outcome(record: IdempotencyRecord) -> Outcome:
+    return Outcome(record.transaction_id, record.resource_id, record.partner_transfer_id)

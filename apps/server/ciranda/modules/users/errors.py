@@ -1,0 +1,32 @@
+from datetime import datetime
+from http import HTTPStatus
+from uuid import UUID
+
+from ciranda.errors import CodedError, ForbiddenError
+from ciranda.modules.users.models import UserStatus
+
+
+class UserNotApprovedError(ForbiddenError):
+    code = "user_not_approved"
+
+    def __init__(self, user_id: UUID, status: UserStatus) -> None:
+        super().__init__(f"user_id={user_id} has status={status}")
+
+
+class UserBlockedError(UserNotApprovedError):
+    code = "user_blocked"
+
+
+class WrongPinError(CodedError):
+    code = "wrong_pin"
+
+    def __init__(self, attempts_remaining: int) -> None:
+        super().__init__(f"wrong PIN, attempts_remaining={attempts_remaining}", attempts_remaining=attempts_remaining)
+
+
+class PinLockedError(CodedError):
+    code = "pin_locked"
+    status_code = HTTPStatus.LOCKED
+
+    def __init__(self, locked_until: datetime) -> None:
+        super().__init__(f"PIN is locked_until={locked_until.isoformat()}", locked_until=locked_until)

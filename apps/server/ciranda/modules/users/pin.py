@@ -1,0 +1,59 @@
+"""The transaction PIN and its lock, which is shared by all routes and devices."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from ciranda.context import get_current_time
+from ciranda.database import db, lock_rows
+from ciranda.hashing import check_secret
+from ciranda.live_events import Topic, publish_refetch
+from ciranda.modules.users.errors import PinLockedError, WrongPinError
+from ciranda.modules.users.models import PinCredential
+
+MAXIMUM_PIN_ATTEMPTS = 5
+PIN_LOCK_DURATION = timedelta(minutes=30)
+
+
+def set_pin_hash(user_id: UUID, pin_hash: str) -> None:
+    """Store a result of `hash_secret` and clear any lock."""
+    db.session.merge(PinCredential(user_id=user_id, pin_hash=pin_hash, failure_count=0, locked_until=None))
+
+
+def find_pin_lock_end(user_id: UUID) -> datetime | None:
+    locked_until = db.session.scalar(select(PinCredential.locked_until).where(PinCredential.user_id == user_id))
+    return locked_until if locked_until is not None and locked_until > get_current_time() else None
+
+
+def require_pin_unlocked(user_id: UUID) -> None:
+    locked_until = find_pin_lock_end(user_id)
+    if locked_until is not None:
+        raise PinLockedError(locked_until)
+
+
+def verify_pin(user_id: UUID, pin: str) -> None:
+    """Raise unless `pin` is right. It commits the attempt, so call it before any other write or lock.
+
+    The row lock makes parallel guesses take turns, so that no more than `MAXIMUM_PIN_ATTEMPTS` are evaluated.
+    """
+    credential = db.session.scalars(lock_rows(select(PinCredential).where(PinCredential.user_id == user_id))).one()
+    current_time = get_current_time()
+    if credential.locked_until is not None and credential.locked_until > current_time:
+        raise PinLockedError(credential.locked_until)
+
+    if check_secret(pin, credential.pin_hash):
+        credential.failure_count = 0
+        db.session.commit()
+        return
+
+    credential.failure_count += 1
+    if credential.failure_count < MAXIMUM_PIN_ATTEMPTS:
+        db.session.commit()
+        raise WrongPinError(MAXIMUM_PIN_ATTEMPTS - credential.failure_count)
+
+    credential.failure_count = 0
+    credential.locked_until = current_time + PIN_LOCK_DURATION
+    publish_refetch(user_id, Topic.ME)
+    db.session.commit()
+    raise PinLockedError(credential.locked_until)

@@ -1,0 +1,44 @@
+"""Configuration, read from environment variables of the same names in upper case."""
+
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+Secret = Annotated[SecretStr, Field(min_length=32)]
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+    database_pool_size: int = 10
+    redis_url: str
+    # Prefixes every Redis key and channel, so that several installations can share one Redis.
+    redis_namespace: str = "ciranda"
+    # The address at which users reach this server. It appears in QR codes and shared links.
+    public_url: str
+
+    session_secret: Secret
+    jwt_secret: Secret
+    # Keys the hashes of PINs and one-time codes. Changing it invalidates every PIN.
+    hash_secret: Secret
+    bcrypt_rounds: int = 10
+
+    pix_webhook_secret: Secret
+    bill_service_webhook_secret: Secret
+    cash_network_webhook_secret: Secret
+    card_issuer_webhook_secret: Secret
+
+    withdrawal_minimum_cents: int = 2_000
+    withdrawal_multiple_cents: int = 1_000
+    withdrawal_daily_limit_cents: int = 100_000
+
+    transfer_daily_limit_cents: int = 500_000
+    transfer_night_limit_cents: int = 100_000
+
+    card_iof_rate: Decimal = Decimal("0.035")
+
+    support_minimum_request_cents: int = 10_000
+    support_maximum_request_cents: int = 500_000

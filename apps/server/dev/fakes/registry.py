@@ -1,0 +1,24 @@
+"""One fake for each partner."""
+
+from dataclasses import dataclass
+
+from ciranda.clock import Clock
+from ciranda.context import get_partners
+from ciranda.partners.registry import Partners
+from dev.fakes.store import FakeStore
+
+
+@dataclass(frozen=True, kw_only=True)
+class FakePartners(Partners):
+    """Narrows each partner to its fake, whose extra methods the simulator and the tests use."""
+
+
+def create_fake_partners(store: FakeStore, clock: Clock) -> FakePartners:
+    return FakePartners()
+
+
+def get_fake_partners() -> FakePartners:
+    partners = get_partners()
+    if not isinstance(partners, FakePartners):
+        raise TypeError(f"the application was created with {type(partners).__name__}, not FakePartners")
+    return partners

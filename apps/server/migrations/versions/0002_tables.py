@@ -1,0 +1,349 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("cpf", sa.Text(), nullable=False),
+        sa.Column("birth_date", sa.Date(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("is_phone_attached", sa.Boolean(), nullable=False),
+        sa.Column("address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("language", sa.Enum("pt-BR", "en", name="language", native_enum=False, length=40), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_review",
+                "approved",
+                "rejected",
+                "blocked",
+                "closed",
+                name="userstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("block_reason", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+    )
+    op.create_index(
+        op.f("ix_users_cpf"),
+        "users",
+        ["cpf"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('approved', 'blocked')"),
+    )
+    op.create_index(
+        op.f("ix_users_phone"), "users", ["phone"], unique=True, postgresql_where=sa.text("is_phone_attached")
+    )
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("parent_account_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "main",
+                "salary",
+                "personal",
+                "goal",
+                "family",
+                "escrow",
+                "merchant",
+                "system",
+                name="accountkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("balance_cents", sa.BigInteger(), nullable=False),
+        sa.Column("held_cents", sa.BigInteger(), nullable=False),
+        sa.Column("goal_cents", sa.BigInteger(), nullable=True),
+        sa.Column("goal_date", sa.Date(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "0 <= held_cents AND held_cents <= balance_cents", name=op.f("ck_accounts_held_within_balance")
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_accounts_owner_id")),
+        sa.ForeignKeyConstraint(["parent_account_id"], ["accounts.id"], name=op.f("fk_accounts_parent_account_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+    )
+    op.create_index(op.f("ix_accounts_owner_id"), "accounts", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_accounts_owner_id_kind"),
+        "accounts",
+        ["owner_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("kind IN ('main', 'salary')"),
+    )
+    op.create_table(
+        "device_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_device_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_sessions")),
+    )
+    op.create_index(op.f("ix_device_sessions_user_id"), "device_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("resource_id", sa.Uuid(), nullable=True),
+        sa.Column("partner_transfer_id", sa.Uuid(), nullable=True),
+        sa.Column("refusal", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_idempotency_records_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("message_values", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "subject_type",
+            sa.Enum(
+                "transaction",
+                "account",
+                "money_request",
+                "card",
+                "support_request",
+                "support_share",
+                "chat_thread",
+                "withdrawal_code",
+                "devices",
+                "profile",
+                "limits",
+                name="subjecttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"), "notifications", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "pin_credentials",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("pin_hash", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.BigInteger(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pin_credentials_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_pin_credentials")),
+    )
+    op.create_table(
+        "ledger_transfers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("source_account_id", sa.Uuid(), nullable=False),
+        sa.Column("destination_account_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "completed", "failed", name="transferstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("original_transfer_id", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount_cents > 0", name=op.f("ck_ledger_transfers_positive_amount")),
+        sa.CheckConstraint(
+            "source_account_id <> destination_account_id", name=op.f("ck_ledger_transfers_distinct_accounts")
+        ),
+        sa.ForeignKeyConstraint(
+            ["destination_account_id"], ["accounts.id"], name=op.f("fk_ledger_transfers_destination_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["original_transfer_id"], ["ledger_transfers.id"], name=op.f("fk_ledger_transfers_original_transfer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_account_id"], ["accounts.id"], name=op.f("fk_ledger_transfers_source_account_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_transfers")),
+    )
+    op.create_index(
+        op.f("ix_ledger_transfers_destination_account_id"), "ledger_transfers", ["destination_account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_ledger_transfers_original_transfer_id"),
+        "ledger_transfers",
+        ["original_transfer_id"],
+        unique=False,
+        postgresql_where=sa.text("original_transfer_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_ledger_transfers_source_account_id"), "ledger_transfers", ["source_account_id"], unique=False
+    )
+    op.create_table(
+        "transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("transfer_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "pix_in",
+                "pix_out",
+                "p2p_in",
+                "p2p_out",
+                "bill",
+                "withdrawal",
+                "card",
+                "merchant",
+                "support_out",
+                "support_in",
+                "repayment",
+                "internal",
+                "salary_in",
+                "refund",
+                name="transactiontype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("direction", sa.Enum("in", "out", name="direction", native_enum=False, length=40), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("fee_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "completed", "failed", "reversed", name="transactionstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("counterparty", sa.Text(), nullable=False),
+        sa.Column("counterparty_tax_id", sa.Text(), nullable=True),
+        sa.Column("counterparty_institution", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("external_ref", sa.Text(), nullable=True),
+        sa.Column("details", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("receipt_code", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_transactions_account_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_transactions_owner_id")),
+        sa.ForeignKeyConstraint(["transfer_id"], ["ledger_transfers.id"], name=op.f("fk_transactions_transfer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transactions")),
+        sa.UniqueConstraint("receipt_code", name=op.f("uq_transactions_receipt_code")),
+    )
+    op.create_index(
+        op.f("ix_transactions_account_id_created_at_id"),
+        "transactions",
+        ["account_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transactions_owner_id_created_at_id"), "transactions", ["owner_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_transactions_pending",
+        "transactions",
+        ["owner_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_transactions_transfer_id"), "transactions", ["transfer_id"], unique=False)
+    op.create_table(
+        "partner_payments",
+        sa.Column("transfer_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("channel", sa.Text(), nullable=False),
+        sa.Column("order", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "completed", "failed", name="paymentstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_partner_payments_transaction_id")
+        ),
+        sa.ForeignKeyConstraint(["transfer_id"], ["ledger_transfers.id"], name=op.f("fk_partner_payments_transfer_id")),
+        sa.PrimaryKeyConstraint("transfer_id", name=op.f("pk_partner_payments")),
+    )
+    op.create_index(
+        op.f("ix_partner_payments_next_attempt_at"),
+        "partner_payments",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_partner_payments_next_attempt_at"),
+        table_name="partner_payments",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_table("partner_payments")
+    op.drop_index(op.f("ix_transactions_transfer_id"), table_name="transactions")
+    op.drop_index("ix_transactions_pending", table_name="transactions", postgresql_where=sa.text("status = 'pending'"))
+    op.drop_index(op.f("ix_transactions_owner_id_created_at_id"), table_name="transactions")
+    op.drop_index(op.f("ix_transactions_account_id_created_at_id"), table_name="transactions")
+    op.drop_table("transactions")
+    op.drop_index(op.f("ix_ledger_transfers_source_account_id"), table_name="ledger_transfers")
+    op.drop_index(
+        op.f("ix_ledger_transfers_original_transfer_id"),
+        table_name="ledger_transfers",
+        postgresql_where=sa.text("original_transfer_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_ledger_transfers_destination_account_id"), table_name="ledger_transfers")
+    op.drop_table("ledger_transfers")
+    op.drop_table("pin_credentials")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index("ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("read_at IS NULL"))
+    op.drop_table("notifications")
+    op.drop_table("idempotency_records")
+    op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
+    op.drop_table("device_sessions")
+    op.drop_index(
+        op.f("ix_accounts_owner_id_kind"), table_name="accounts", postgresql_where=sa.text("kind IN ('main', 'salary')")
+    )
+    op.drop_index(op.f("ix_accounts_owner_id"), table_name="accounts")
+    op.drop_table("accounts")
+    op.drop_index(op.f("ix_users_phone"), table_name="users", postgresql_where=sa.text("is_phone_attached"))
+    op.drop_index(
+        op.f("ix_users_cpf"), table_name="users", postgresql_where=sa.text("status IN ('approved', 'blocked')")
+    )
+    op.drop_table("users")
