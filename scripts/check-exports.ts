@@ -9,7 +9,7 @@ const PLATFORMS = ['android', 'ios'] as const;
 const OUTPUT_DIRECTORY = join(MOBILE_DIRECTORY, 'dist');
 const ASSETS_DIRECTORY = join(MOBILE_DIRECTORY, 'assets');
 const HERMES_MAGIC_HEX = 'c61fbc03c103191f';
-const MAP_ASSET_EXTENSIONS = ['.pmtiles', '.pbf'];
+const MAP_ASSET_EXTENSIONS = ['.pmtiles', '.pbf', '.geojson'];
 const NON_PRODUCTION_SOURCE = /^\/(apps\/mobile\/)?(dev|test)\/|^(?!.*node_modules).*\/__tests__\//;
 
 type Platform = (typeof PLATFORMS)[number];

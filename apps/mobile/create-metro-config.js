@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-const MAP_ASSET_EXTENSIONS = ['pmtiles', 'pbf'];
+const MAP_ASSET_EXTENSIONS = ['pmtiles', 'pbf', 'geojson'];
 
 /** Builds the Metro configuration shared by the production project and the dev project. */
 function createMetroConfig(projectRoot) {

@@ -25,7 +25,7 @@ module.exports = {
   },
   transform: {
     '\\.mjs$': transform['\\.[jt]sx?$'],
-    '\\.(pmtiles|pbf)$': 'jest-expo/src/preset/assetFileTransformer.js',
+    '\\.(pmtiles|pbf|geojson)$': 'jest-expo/src/preset/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,

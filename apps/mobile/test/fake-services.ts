@@ -1,6 +1,7 @@
 import type { KeyValueStorage, Services } from '@/services';
 
 import { createFakeCamera } from './fake-camera';
+import { createFakeMap } from './fake-map';
 
 export const FAKE_PHOTO = {
   uri: 'file:///photo.jpg',
@@ -22,6 +23,7 @@ const mockResolved = <Value>(value?: Value) => jest.fn().mockResolvedValue(value
 export function createFakeServices(): Services {
   return {
     camera: createFakeCamera(),
+    cashPoints: { isSample: false, loadCashPoints: mockResolved([]) },
     contacts: {
       getPermission: mockResolved('undetermined'),
       requestPermission: mockResolved('granted'),
@@ -35,6 +37,8 @@ export function createFakeServices(): Services {
     },
     keepAwake: { activate: mockResolved(), deactivate: mockResolved() },
     localAuthentication: { isEnrolled: mockResolved(true), authenticate: mockResolved(true) },
+    location: { requestLocation: mockResolved({ status: 'denied' }), getRecentLocation: mockResolved(null) },
+    map: createFakeMap(),
     screenProtection: {
       preventCapture: mockResolved(),
       allowCapture: mockResolved(),

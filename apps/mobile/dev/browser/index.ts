@@ -2,8 +2,11 @@ import type { Services } from '@/services';
 
 import { buildApiUrl } from '../environment';
 import { camera } from './camera';
+import { cashPoints } from './cash-points';
 import { contacts } from './contacts';
 import { imagePicker } from './image-picker';
+import { location } from './location';
+import { map } from './map';
 import { readDevSetting } from './settings';
 import { sharing } from './sharing';
 
@@ -12,6 +15,7 @@ const resolveImmediately = () => Promise.resolve();
 export function createServices(): Services {
   return {
     camera,
+    cashPoints,
     contacts,
     crashReporter: { reportError: console.error, recordFailedRequest: console.debug },
     deviceName: 'Navegador',
@@ -21,6 +25,8 @@ export function createServices(): Services {
       isEnrolled: async () => true,
       authenticate: async () => readDevSetting('localAuthentication') !== 'denied',
     },
+    location,
+    map,
     screenProtection: {
       preventCapture: resolveImmediately,
       allowCapture: resolveImmediately,
@@ -37,5 +43,5 @@ export function createServices(): Services {
 }
 
 export function getApiUrl(): string {
-  return readDevSetting('apiUrl') ?? buildApiUrl(location.hostname);
+  return readDevSetting('apiUrl') ?? buildApiUrl(window.location.hostname);
 }

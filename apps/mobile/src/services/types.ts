@@ -1,6 +1,10 @@
 import type { ComponentType, RefObject } from 'react';
 import type { View } from 'react-native';
 
+import type { CashPointService } from './cash-points/cash-point';
+import type { LocationService } from './location';
+import type { MapService } from './map/map-service';
+
 /** `blocked` means that the system shows no further prompt, so only its settings can grant it. */
 export type PermissionState = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
@@ -104,12 +108,15 @@ export interface CrashReporter {
 /** The device capabilities that an entry point passes to `registerApp`. */
 export interface Services {
   camera: Camera;
+  cashPoints: CashPointService;
   contacts: Contacts;
   crashReporter: CrashReporter;
   deviceName: string;
   imagePicker: ImagePicker;
   keepAwake: KeepAwake;
   localAuthentication: LocalAuthentication;
+  location: LocationService;
+  map: MapService;
   screenProtection: ScreenProtection;
   secureStorage: KeyValueStorage;
   sharing: Sharing;

@@ -1,13 +1,14 @@
 """Boleto barcodes (44 digits) and their printed lines (47 digits for banks, 48 for utilities)."""
 
 import re
-import unicodedata
 from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import StrEnum
 from itertools import cycle
 
 from stdnum import luhn
+
+from ciranda.formats.text import FormatError, normalize_text
 
 BARCODE_LENGTH = 44
 BANK_LINE_LENGTH = 47
@@ -42,24 +43,8 @@ class Boleto:
     due_date: date | None
 
 
-class BoletoError(ValueError):
-    code: str
-
-
-class BoletoCharacterError(BoletoError):
-    code = "boleto_invalid_character"
-
-
-class BoletoLengthError(BoletoError):
-    code = "boleto_invalid_length"
-
-
-class BoletoValueIdentifierError(BoletoError):
-    code = "boleto_invalid_value_identifier"
-
-
-class BoletoCheckDigitError(BoletoError):
-    code = "boleto_invalid_check_digit"
+class BoletoError(FormatError):
+    """Codes: boleto_invalid_character, _length, _value_identifier and _check_digit."""
 
 
 def parse_boleto(text: str, reference_date: date) -> Boleto:
@@ -96,16 +81,10 @@ def insert_general_check_digit(payload: str) -> str:
 
 
 def _extract_digits(text: str) -> str:
-    characters = [character for character in unicodedata.normalize("NFKC", text) if not _is_separator(character)]
-    digits = "".join(characters)
-    if invalid_match := re.search(r"[^0-9]", digits):
-        raise BoletoCharacterError(f"character={invalid_match.group()!r} is neither a digit nor a separator")
+    digits = re.sub(r"[ .-]", "", normalize_text(text))
+    if re.search(r"[^0-9]", digits):
+        raise BoletoError("boleto_invalid_character")
     return digits
-
-
-def _is_separator(character: str) -> bool:
-    # Pd is every dash; Cf is the invisible marks that text copied from a PDF or a messenger carries.
-    return character == "." or character.isspace() or unicodedata.category(character) in ("Pd", "Cf")
 
 
 def _convert_to_barcode(digits: str) -> str:
@@ -119,19 +98,17 @@ def _convert_to_barcode(digits: str) -> str:
     if not is_utility and (len(digits) == BANK_LINE_LENGTH or is_short_line):
         line = digits.ljust(BANK_LINE_LENGTH, "0")
         return line[:4] + line[32:] + line[4:9] + line[10:20] + line[21:31]
-
-    line_length = UTILITY_LINE_LENGTH if is_utility else BANK_LINE_LENGTH
-    raise BoletoLengthError(f"digit_count={len(digits)} is neither {BARCODE_LENGTH} nor {line_length}")
+    raise BoletoError("boleto_invalid_length")
 
 
 def _validate_check_digits(digits: str, barcode: str) -> None:
     is_line = len(digits) != BARCODE_LENGTH
     if is_line and not _extract_digits(format_boleto_line(barcode)).startswith(digits):
-        raise BoletoCheckDigitError("a field check digit does not match its field")
+        raise BoletoError("boleto_invalid_check_digit")
 
     index = 3 if barcode.startswith(UTILITY_PREFIX) else 4
     if insert_general_check_digit(barcode[:index] + barcode[index + 1 :]) != barcode:
-        raise BoletoCheckDigitError(f"general_check_digit={barcode[index]} does not match the barcode")
+        raise BoletoError("boleto_invalid_check_digit")
 
 
 def _calculate_utility_check_digit(digits: str, value_identifier: str) -> str:
@@ -139,7 +116,7 @@ def _calculate_utility_check_digit(digits: str, value_identifier: str) -> str:
         return str(luhn.calc_check_digit(digits))
     if value_identifier in MODULO_11_VALUE_IDENTIFIERS:
         return _calculate_modulo_11_digit(digits, fallback_digit="0")
-    raise BoletoValueIdentifierError(f"value_identifier={value_identifier} is not 6, 7, 8 or 9")
+    raise BoletoError("boleto_invalid_value_identifier")
 
 
 def _calculate_modulo_11_digit(digits: str, fallback_digit: str) -> str:

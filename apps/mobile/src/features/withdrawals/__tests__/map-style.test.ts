@@ -1,0 +1,39 @@
+import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+
+import { GLYPH_ASSETS } from '@/services/map/map-assets';
+
+import { buildBaseMapStyle } from '../map/base-map-style';
+import { buildCashPointLayers, buildPointsGeoJson } from '../map/cash-point-layers';
+import { getMapColors } from '../map/map-theme';
+import { buildCashPoint } from './cash-point-factory';
+
+const ASSET_URLS = { tilesUrl: 'pmtiles://file:///brazil.pmtiles', glyphsUrl: 'file:///{fontstack}-{range}.pbf' };
+
+function buildCompleteStyle(scheme) {
+  const colors = getMapColors(scheme);
+  const style = buildBaseMapStyle(colors, ASSET_URLS);
+  const points = { type: 'geojson', cluster: true, data: JSON.parse(buildPointsGeoJson([buildCashPoint()])) };
+  return {
+    ...style,
+    sources: { ...style.sources, points },
+    layers: [...style.layers, ...buildCashPointLayers(colors)],
+  };
+}
+
+it.each(['light', 'dark'])('builds a %s style that is valid under the MapLibre specification', (scheme) => {
+  expect(validateStyleMin(buildCompleteStyle(scheme))).toEqual([]);
+});
+
+it('uses only the bundled fonts', () => {
+  const symbolLayers = buildCompleteStyle('light').layers.filter((layer) => layer.type === 'symbol');
+
+  const glyphFileNames = new Set(symbolLayers.map((layer) => `${layer.layout['text-font']}-0-255.pbf`));
+
+  expect(glyphFileNames).toEqual(new Set(Object.keys(GLYPH_ASSETS)));
+});
+
+it('keeps point labels within the bundled glyph range', () => {
+  const geoJson = buildPointsGeoJson([buildCashPoint({ name: 'Olho d’Água – 24h★' })]);
+
+  expect(JSON.parse(geoJson).features[0].properties.label).toBe("Olho d'Água - 24h");
+});
