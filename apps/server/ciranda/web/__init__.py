@@ -1,0 +1,1 @@
+"""The stylesheet, templates and response headers that every server-rendered page shares."""
