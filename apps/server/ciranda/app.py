@@ -8,6 +8,7 @@ from flask_migrate import Migrate
 from ciranda.api.setup import init_api
 from ciranda.background import init_celery
 from ciranda.clock import Clock
+from ciranda.console.setup import init_console
 from ciranda.context import EXTENSION_NAME, Dependencies
 from ciranda.database import db
 from ciranda.discovery import import_modules
@@ -35,6 +36,7 @@ def create_app(settings: Settings, partners: Partners, clock: Clock) -> Flask:
     bcrypt.init_app(app)
     init_celery(app, settings)
     init_api(app, settings)
+    init_console(app, settings)
     for module in [*import_modules("routes"), *import_modules("commands")]:
         app.register_blueprint(module.blueprint)
     return app

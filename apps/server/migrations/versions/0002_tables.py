@@ -10,6 +10,38 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "operator_sign_in_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email_digest", sa.Text(), nullable=False),
+        sa.Column("ip_address", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operator_sign_in_attempts")),
+    )
+    op.create_index(
+        op.f("ix_operator_sign_in_attempts_email_digest"), "operator_sign_in_attempts", ["email_digest"], unique=False
+    )
+    op.create_index(
+        op.f("ix_operator_sign_in_attempts_ip_address"), "operator_sign_in_attempts", ["ip_address"], unique=False
+    )
+    op.create_table(
+        "operators",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "role", sa.Enum("agent", "administrator", name="operatorrole", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("totp_salt", sa.Text(), nullable=False),
+        sa.Column("last_totp_step", sa.BigInteger(), nullable=False),
+        sa.Column("session_token", sa.Text(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operators")),
+        sa.UniqueConstraint("email", name=op.f("uq_operators_email")),
+        sa.UniqueConstraint("session_token", name=op.f("uq_operators_session_token")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -93,6 +125,59 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("kind IN ('main', 'salary')"),
     )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("operator_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "operator_created",
+                "operator_credentials_reset",
+                "operator_deactivated",
+                "operator_signed_in",
+                "document_viewed",
+                "registration_approved",
+                "registration_rejected",
+                "recovery_approved",
+                "recovery_rejected",
+                "phone_detached",
+                "user_viewed",
+                "user_blocked",
+                "user_unblocked",
+                "chat_thread_resolved",
+                "cash_dispute_opened",
+                "transfer_queried",
+                "transfer_resolved",
+                "merchant_created",
+                "merchant_updated",
+                "merchant_accredited",
+                "merchant_suspended",
+                "merchant_payment_refunded",
+                "savings_yield_changed",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=True),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["operator_id"], ["operators.id"], name=op.f("fk_audit_entries_operator_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_action_created_at_id"), "audit_entries", ["action", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_operator_id_created_at_id"),
+        "audit_entries",
+        ["operator_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False)
     op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -282,6 +367,67 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_transactions_transfer_id"), "transactions", ["transfer_id"], unique=False)
     op.create_table(
+        "chat_threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "subject",
+            sa.Enum(
+                "transaction",
+                "cash_not_dispensed",
+                "registration",
+                "blocked_account",
+                "pix",
+                "withdrawal",
+                "card",
+                "peer_support",
+                "security",
+                "other",
+                name="chatsubject",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status", sa.Enum("open", "resolved", name="chatthreadstatus", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("waiting_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unread_count", sa.BigInteger(), nullable=False),
+        sa.Column("last_sequence_number", sa.BigInteger(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "last_message_sender",
+            sa.Enum("user", "agent", name="chatsender", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("last_message_text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["transaction_id"], ["transactions.id"], name=op.f("fk_chat_threads_transaction_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_chat_threads_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_threads")),
+    )
+    op.create_index(
+        op.f("ix_chat_threads_status_last_message_at_id"),
+        "chat_threads",
+        ["status", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_chat_threads_user_id_last_message_at_id"),
+        "chat_threads",
+        ["user_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_chat_threads_waiting_since_id"),
+        "chat_threads",
+        ["waiting_since", "id"],
+        unique=False,
+        postgresql_where=sa.text("waiting_since IS NOT NULL"),
+    )
+    op.create_table(
         "partner_payments",
         sa.Column("transfer_id", sa.Uuid(), nullable=False),
         sa.Column("transaction_id", sa.Uuid(), nullable=True),
@@ -308,15 +454,41 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'pending'"),
     )
+    op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), nullable=False),
+        sa.Column("client_message_id", sa.Uuid(), nullable=False),
+        sa.Column("sender", sa.Enum("user", "agent", name="chatsender", native_enum=False, length=40), nullable=False),
+        sa.Column("agent_name", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["thread_id"], ["chat_threads.id"], name=op.f("fk_chat_messages_thread_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint(
+            "thread_id", "client_message_id", name=op.f("uq_chat_messages_thread_id_client_message_id")
+        ),
+        sa.UniqueConstraint("thread_id", "sequence_number", name=op.f("uq_chat_messages_thread_id_sequence_number")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("chat_messages")
     op.drop_index(
         op.f("ix_partner_payments_next_attempt_at"),
         table_name="partner_payments",
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.drop_table("partner_payments")
+    op.drop_index(
+        op.f("ix_chat_threads_waiting_since_id"),
+        table_name="chat_threads",
+        postgresql_where=sa.text("waiting_since IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_chat_threads_user_id_last_message_at_id"), table_name="chat_threads")
+    op.drop_index(op.f("ix_chat_threads_status_last_message_at_id"), table_name="chat_threads")
+    op.drop_table("chat_threads")
     op.drop_index(op.f("ix_transactions_transfer_id"), table_name="transactions")
     op.drop_index("ix_transactions_pending", table_name="transactions", postgresql_where=sa.text("status = 'pending'"))
     op.drop_index(op.f("ix_transactions_owner_id_created_at_id"), table_name="transactions")
@@ -337,6 +509,11 @@ def downgrade() -> None:
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_operator_id_created_at_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_action_created_at_id"), table_name="audit_entries")
+    op.drop_table("audit_entries")
     op.drop_index(
         op.f("ix_accounts_owner_id_kind"), table_name="accounts", postgresql_where=sa.text("kind IN ('main', 'salary')")
     )
@@ -347,3 +524,7 @@ def downgrade() -> None:
         op.f("ix_users_cpf"), table_name="users", postgresql_where=sa.text("status IN ('approved', 'blocked')")
     )
     op.drop_table("users")
+    op.drop_table("operators")
+    op.drop_index(op.f("ix_operator_sign_in_attempts_ip_address"), table_name="operator_sign_in_attempts")
+    op.drop_index(op.f("ix_operator_sign_in_attempts_email_digest"), table_name="operator_sign_in_attempts")
+    op.drop_table("operator_sign_in_attempts")

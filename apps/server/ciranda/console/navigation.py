@@ -1,0 +1,53 @@
+"""The console's sections, in the order shown, with the number of cases that wait in each."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import Select, func, select
+
+from ciranda.console.models import Operator, OperatorRole
+from ciranda.database import db
+from ciranda.modules.chat.agent_service import select_waiting_threads
+
+
+@dataclass(frozen=True)
+class NavigationItem:
+    label: str
+    icon: str
+    endpoint: str
+    # Selects one row per case that waits for an operator.
+    select_waiting: Callable[[], Select[Any]] | None = None
+    role: OperatorRole = OperatorRole.ADMINISTRATOR
+
+    @property
+    def blueprint_name(self) -> str:
+        return self.endpoint.partition(".")[0]
+
+
+NAVIGATION: dict[str, list[NavigationItem]] = {
+    "Atendimento": [
+        NavigationItem(
+            "Chat", "message-circle", "console_chat.list_threads", select_waiting_threads, OperatorRole.AGENT
+        ),
+    ],
+    "Operações": [],
+    "Administração": [
+        NavigationItem("Auditoria", "scroll-text", "console_audit.list_entries"),
+    ],
+}
+
+
+def list_navigation_items(operator: Operator) -> list[tuple[str, NavigationItem]]:
+    """Return the items that `operator` may open, each with the title of its group."""
+    return [(group, item) for group, items in NAVIGATION.items() for item in items if operator.has_role(item.role)]
+
+
+def count_waiting_items(operator: Operator) -> dict[str, int]:
+    """Return the waiting counts by endpoint, read in one statement."""
+    counts = {
+        item.endpoint: select(func.count()).select_from(item.select_waiting().subquery()).scalar_subquery()
+        for _group, item in list_navigation_items(operator)
+        if item.select_waiting is not None
+    }
+    return dict(zip(counts, db.session.execute(select(*counts.values())).one(), strict=True)) if counts else {}
