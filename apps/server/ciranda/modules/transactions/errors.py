@@ -1,0 +1,9 @@
+from ciranda.errors import CodedError
+
+
+class InvalidPeriodError(CodedError):
+    code = "invalid_statement_period"
+
+
+class ExportTooLargeError(CodedError):
+    code = "statement_export_too_large"

@@ -1,0 +1,22 @@
+"""The code that identifies a receipt on the public verification page."""
+
+import re
+from textwrap import wrap
+
+from ciranda.context import get_settings
+
+GROUP_LENGTH = 4
+# The alphabet has no I, L or O, so a reader who types one means the digit that it resembles.
+LOOKALIKE_DIGITS = str.maketrans("ILO", "110")
+
+
+def format_receipt_code(receipt_code: str) -> str:
+    return "-".join(wrap(receipt_code, GROUP_LENGTH))
+
+
+def normalize_receipt_code(text: str) -> str:
+    return re.sub(r"[^0-9A-Z]", "", text.upper()).translate(LOOKALIKE_DIGITS)
+
+
+def build_verification_url(receipt_code: str) -> str:
+    return f"{get_settings().public_url.rstrip('/')}/r/{receipt_code}"

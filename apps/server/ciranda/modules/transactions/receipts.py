@@ -1,0 +1,104 @@
+"""A transaction's receipt, and the part of it that anyone with its code may verify."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+
+from ciranda.database import db
+from ciranda.formats.tax_id import mask_tax_id
+from ciranda.institution import INSTITUTION_NAME
+from ciranda.ledger.models import Account, Direction, Transaction, TransactionStatus, TransactionType, TransferStatus
+from ciranda.ledger.reversals import sum_refunds
+from ciranda.modules.transactions.receipt_codes import (
+    build_verification_url,
+    format_receipt_code,
+    normalize_receipt_code,
+)
+from ciranda.modules.transactions.service import get_owned_transaction
+from ciranda.modules.users.models import User
+
+
+@dataclass(frozen=True)
+class Party:
+    name: str
+    tax_id: str | None
+    institution: str | None
+
+
+@dataclass(frozen=True)
+class Receipt:
+    transaction: Transaction
+    account: Account
+    payer: Party
+    payee: Party
+    resolved_at: datetime | None
+    refunded_cents: int
+    verification_code: str
+    verification_url: str
+
+
+@dataclass(frozen=True)
+class PublicReceipt:
+    code: str
+    amount_cents: int
+    created_at: datetime
+    status: TransactionStatus
+    is_partly_refunded: bool
+    payer_name: str
+    payee_name: str
+
+
+def get_receipt(user_id: UUID, transaction_id: UUID) -> Receipt:
+    transaction = get_owned_transaction(user_id, transaction_id)
+    payer, payee = get_parties(transaction)
+    return Receipt(
+        transaction=transaction,
+        account=db.session.get_one(Account, transaction.account_id),
+        payer=payer,
+        payee=payee,
+        resolved_at=transaction.transfer.resolved_at,
+        refunded_cents=sum_refunds(transaction.transfer_id, TransferStatus.COMPLETED),
+        verification_code=format_receipt_code(transaction.receipt_code),
+        verification_url=build_verification_url(transaction.receipt_code),
+    )
+
+
+def find_public_receipt(code_text: str) -> PublicReceipt | None:
+    statement = select(Transaction).where(Transaction.receipt_code == normalize_receipt_code(code_text))
+    transaction = db.session.scalar(statement)
+    if transaction is None:
+        return None
+
+    payer, payee = get_parties(transaction)
+    refunded_cents = sum_refunds(transaction.transfer_id, TransferStatus.COMPLETED)
+    return PublicReceipt(
+        code=format_receipt_code(transaction.receipt_code),
+        amount_cents=transaction.amount_cents,
+        created_at=transaction.created_at,
+        status=transaction.status,
+        is_partly_refunded=0 < refunded_cents < transaction.amount_cents,
+        payer_name=abbreviate_name(payer.name),
+        payee_name=abbreviate_name(payee.name),
+    )
+
+
+def get_parties(transaction: Transaction) -> tuple[Party, Party]:
+    """Return the payer and the payee."""
+    user = db.session.get_one(User, transaction.owner_id)
+    owner = Party(user.name, mask_tax_id(user.cpf), INSTITUTION_NAME)
+    # Users name their sub-accounts freely. One named after a seller must not appear as a verified payee.
+    if transaction.type is TransactionType.INTERNAL:
+        return owner, owner
+
+    counterparty = Party(
+        transaction.counterparty, transaction.counterparty_tax_id, transaction.counterparty_institution
+    )
+    return (owner, counterparty) if transaction.direction is Direction.OUT else (counterparty, owner)
+
+
+def abbreviate_name(name: str) -> str:
+    """Keep the first name and the last name's initial: "Marina de Souza Alves" gives "Marina A."."""
+    words = name.split()
+    return f"{words[0]} {words[-1][0].upper()}." if len(words) > 1 else name

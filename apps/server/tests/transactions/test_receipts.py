@@ -1,0 +1,58 @@
+from tests.support.client import build_headers
+from tests.support.statements import create_credit, create_debit, create_refund
+from tests.support.users import create_approved_user
+
+
+def get_receipt(client, user, transaction):
+    return client.get(f"/transactions/{transaction.id}/receipt", headers=build_headers(user))
+
+
+def test_debit_receipt_names_owner_as_payer_with_masked_cpf(client):
+    user = create_approved_user(balance_cents=1_000, cpf="11144477735")
+    debit = create_debit(user, counterparty_tax_id="***.982.247-**", counterparty_institution="Banco Ipê")
+
+    receipt = get_receipt(client, user, debit).json
+
+    assert receipt["payer"] == {"name": "Marina Alves", "taxId": "***.444.777-**", "institution": "Ciranda"}
+    assert receipt["payee"] == {"name": "Ana Lima", "taxId": "***.982.247-**", "institution": "Banco Ipê"}
+
+
+def test_credit_receipt_names_owner_as_payee(client):
+    user = create_approved_user()
+
+    receipt = get_receipt(client, user, create_credit(user)).json
+
+    assert (receipt["payer"]["name"], receipt["payee"]["name"]) == ("João Pereira", "Marina Alves")
+
+
+def test_receipt_links_to_verification_page(client):
+    user = create_approved_user()
+    credit = create_credit(user)
+
+    assert (
+        get_receipt(client, user, credit).json["verificationUrl"] == f"https://ciranda.example/r/{credit.receipt_code}"
+    )
+
+
+def test_receipt_states_partial_refund(client):
+    user = create_approved_user(balance_cents=1_000)
+    debit = create_debit(user, 500)
+    create_refund(debit, 200)
+
+    assert get_receipt(client, user, debit).json["refundedCents"] == 200
+
+
+def test_receipt_omits_unlisted_details(client):
+    user = create_approved_user()
+    credit = create_credit(user, details={"order_reference": "A17", "partner_secret": "hidden-value"})
+
+    response = get_receipt(client, user, credit)
+
+    assert response.json["transaction"]["details"]["orderReference"] == "A17"
+    assert "hidden-value" not in response.text
+
+
+def test_receipt_of_another_user_is_not_found(client):
+    credit = create_credit(create_approved_user())
+
+    assert get_receipt(client, create_approved_user(), credit).status_code == 404
