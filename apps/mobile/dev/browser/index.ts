@@ -1,4 +1,6 @@
 import type { Services } from '@/services';
+import type { Language } from '@/shared/i18n';
+import { setLanguage } from '@/shared/preferences';
 
 import { buildApiUrl } from '../environment';
 import { camera } from './camera';
@@ -9,6 +11,9 @@ import { location } from './location';
 import { map } from './map';
 import { readDevSetting } from './settings';
 import { sharing } from './sharing';
+
+// Screenshots switch the language in place, without leaving the screen.
+addEventListener('ciranda:language', (event) => setLanguage((event as CustomEvent<Language>).detail));
 
 const resolveImmediately = () => Promise.resolve();
 

@@ -14,8 +14,7 @@ function ScannerView({ isTorchOn, onScan, onUnavailable }: ScannerViewProps) {
       facing="back"
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
-      // On Android `data` is a display form that can omit part of the content.
-      onBarcodeScanned={({ data, raw }) => onScan(raw ?? data)}
+      onBarcodeScanned={({ data }) => onScan(data)}
       onMountError={onUnavailable}
     />
   );
@@ -27,6 +26,6 @@ export const camera: Camera = {
   ScannerView,
   async scanImage(uri) {
     const [barcode] = await scanFromURLAsync(uri, BARCODE_TYPES);
-    return barcode ? (barcode.raw ?? barcode.data) : null;
+    return barcode?.data ?? null;
   },
 };
