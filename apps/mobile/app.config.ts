@@ -38,10 +38,7 @@ const config: ExpoConfig = {
     'expo-asset',
     'expo-font',
     '@maplibre/maplibre-react-native',
-    [
-      'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
-    ],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR }],
     [
       'expo-camera',
       {

@@ -1,9 +1,23 @@
+import auth from '@/features/auth/locales';
+import shell from '@/features/shell/locales';
+import accountNames from '@/shared/accounts/locales';
+import address from '@/shared/address/locales';
 import ui from '@/shared/components/ui/locales';
 import common from '@/shared/i18n/locales';
+import payment from '@/shared/payment/locales';
+import pin from '@/shared/pin/locales';
+import session from '@/shared/session/locales';
 
 /** Every i18next namespace, by name. */
 export const translations = {
+  accountNames,
+  address,
+  auth,
   common,
+  payment,
+  pin,
+  session,
+  shell,
   ui,
 };
 

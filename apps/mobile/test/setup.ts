@@ -1,15 +1,32 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { queryClient } from '@/shared/api';
+import { httpClient } from '@/shared/api/http-client';
 import { initializeI18n } from '@/shared/i18n';
+import { usePreferences } from '@/shared/preferences';
+import { clearSession, useSessionStore } from '@/shared/session/session-store';
 import { translations } from '@/translations';
 
+import { resetStates } from './fake-api/define';
+import { fakeAdapter, registerHandlers } from './fake-api/server';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-keyboard-controller', () =>
-  jest.requireActual('react-native-keyboard-controller/jest'),
-);
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
+jest.mock('expo-network', () => jest.requireActual('./fake-network'));
+jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -18,6 +35,20 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
 
-beforeEach(() => {
+const HANDLERS_DIRECTORY = join(__dirname, 'fake-api/handlers');
+
+for (const fileName of readdirSync(HANDLERS_DIRECTORY)) {
+  registerHandlers(jest.requireActual(join(HANDLERS_DIRECTORY, fileName)).handlers);
+}
+httpClient.defaults.adapter = fakeAdapter;
+
+beforeEach(async () => {
+  await clearSession();
+  useSessionStore.setState(useSessionStore.getInitialState());
+  usePreferences.setState(usePreferences.getInitialState());
+  queryClient.clear();
+  await AsyncStorage.clear();
+  resetStates();
+  onlineManager.setOnline(true);
   initializeI18n(translations, 'pt-BR');
 });

@@ -21,7 +21,9 @@ function ScannerView({ isTorchOn, onScan }: ScannerViewProps) {
     return () => document.removeEventListener('paste', reportFrame);
   }, [onScan]);
 
-  return <LinearGradient testID="camera" colors={isTorchOn ? LIT_COLORS : UNLIT_COLORS} style={StyleSheet.absoluteFill} />;
+  return (
+    <LinearGradient testID="camera" colors={isTorchOn ? LIT_COLORS : UNLIT_COLORS} style={StyleSheet.absoluteFill} />
+  );
 }
 
 async function scanImage(uri: string): Promise<string | null> {

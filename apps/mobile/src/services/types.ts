@@ -40,9 +40,7 @@ export interface PickedImage {
 }
 
 export type ImagePickerResult =
-  | { status: 'picked'; image: PickedImage }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'picked'; image: PickedImage } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface ImagePicker {
   takePhoto(camera: 'front' | 'back'): Promise<ImagePickerResult>;

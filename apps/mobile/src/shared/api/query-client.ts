@@ -45,8 +45,7 @@ export const queryClient = new QueryClient({
       refetchOnMount: isOnline,
       refetchOnWindowFocus: () => isOnline() && 'always',
       refetchOnReconnect: 'always',
-      retry: (failureCount, error) =>
-        failureCount < MAX_RETRY_COUNT && isOnline() && !toApiError(error).isRefusal,
+      retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isOnline() && !toApiError(error).isRefusal,
     },
     // A paused mutation would run later without the user asking for it. Variables may hold a PIN.
     mutations: { networkMode: 'always', gcTime: 0 },

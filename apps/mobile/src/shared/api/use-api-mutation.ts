@@ -5,8 +5,10 @@ import { useRef } from 'react';
 import { type ApiError, toApiError } from './errors';
 import { invalidateTopics, type Topic } from './query-client';
 
-interface ApiMutationOptions<Result, Variables>
-  extends Omit<UseMutationOptions<Result, ApiError, Variables>, 'mutationFn'> {
+interface ApiMutationOptions<Result, Variables> extends Omit<
+  UseMutationOptions<Result, ApiError, Variables>,
+  'mutationFn'
+> {
   mutationFn: (variables: Variables, idempotencyKey: string) => Promise<Result>;
   /** Refetched after a success. */
   invalidates?: readonly Topic[];

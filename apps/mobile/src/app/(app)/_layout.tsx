@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+
+import { SessionGate } from '@/features/shell/components/session-gate';
+import { PaymentResolver } from '@/shared/payment';
+
+// Puts the tabs below a screen that a link opens, so that going back leads to Home.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout() {
+  return (
+    <SessionGate>
+      <Stack screenOptions={{ headerShown: false }} />
+      <PaymentResolver />
+    </SessionGate>
+  );
+}

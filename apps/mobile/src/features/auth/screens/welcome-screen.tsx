@@ -1,0 +1,112 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import Languages from 'lucide-react-native/icons/languages';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Circle } from 'react-native-svg';
+
+import { BrandMark, Icon, Text, Touchable, useBottomMargin } from '@/shared/components/ui';
+import { setLanguage, usePreferences } from '@/shared/preferences';
+import { brandColors, colorsByScheme, ThemeScope } from '@/shared/theme';
+
+const DOT_COUNT = 8;
+const ACCENT_DOT_INDEX = 1;
+
+/** The mark, enlarged so that it runs off the right edge. */
+function RingBackdrop() {
+  const { width, height } = useWindowDimensions();
+  const radius = Math.min(width * 0.435, height * 0.2);
+
+  return (
+    <Svg aria-hidden width={width} height={height} style={{ position: 'absolute' }}>
+      {Array.from({ length: DOT_COUNT }, (_, index) => {
+        const angle = (2 * Math.PI * index) / DOT_COUNT;
+        const isAccent = index === ACCENT_DOT_INDEX;
+        return (
+          <Circle
+            key={index}
+            cx={width - radius * (0.62 - Math.sin(angle))}
+            cy={height * 0.37 - radius * Math.cos(angle)}
+            r={radius * (isAccent ? 0.36 : 0.29)}
+            fill={isAccent ? colorsByScheme.light.accent : brandColors.gradientDot}
+          />
+        );
+      })}
+    </Svg>
+  );
+}
+
+function LanguageToggle() {
+  const { t } = useTranslation('auth');
+  const language = usePreferences((preferences) => preferences.language);
+
+  return (
+    <Touchable
+      aria-label={t('welcome.switchLanguage')}
+      className="min-h-11 justify-center"
+      onPress={() => setLanguage(language === 'en' ? 'pt-BR' : 'en')}
+    >
+      <View
+        className="flex-row items-center gap-1.5 rounded-field px-3 py-2"
+        style={{ backgroundColor: brandColors.gradientDot }}
+      >
+        <Icon icon={Languages} color="onPrimary" size={15} />
+        <Text variant="caption" weight="semibold" color="onPrimary">
+          {language.slice(0, 2).toUpperCase()}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function WelcomeScreen() {
+  const { t } = useTranslation('auth');
+  const isFocused = useIsFocused();
+  const padding = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomMargin() };
+
+  return (
+    <LinearGradient
+      colors={[brandColors.gradientStart, brandColors.gradientEnd]}
+      start={{ x: 0.2, y: 0 }}
+      end={{ x: 0.8, y: 1 }}
+      style={{ flex: 1 }}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <RingBackdrop />
+      <ThemeScope scheme="light" className="flex-1">
+        <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1, ...padding }}>
+          <View className="h-14 flex-row items-center gap-2.5 px-5">
+            <BrandMark dotColor={brandColors.onGradient} />
+            <Text variant="title" color="onPrimary" maxFontSizeMultiplier={1.3} className="flex-1">
+              ciranda
+            </Text>
+            <LanguageToggle />
+          </View>
+          <View className="grow justify-end px-5 pt-8">
+            <Text variant="display" role="heading" color="onPrimary" maxFontSizeMultiplier={1.4}>
+              {t('welcome.title')}
+            </Text>
+            <Text color="onPrimary" className="mb-6 mt-2.5 opacity-90">
+              {t('welcome.description')}
+            </Text>
+            <Touchable
+              className="min-h-[52px] justify-center rounded-full bg-surface px-4 py-2"
+              onPress={() => router.push('/sign-in')}
+            >
+              <Text weight="bold" color="primary" className="text-center">
+                {t('welcome.signIn')}
+              </Text>
+            </Touchable>
+            <Touchable className="mt-1.5 min-h-11 justify-center" onPress={() => router.push('/recovery')}>
+              <Text variant="label" color="onPrimary" className="text-center">
+                {t('welcome.recover')}
+              </Text>
+            </Touchable>
+          </View>
+        </ScrollView>
+      </ThemeScope>
+    </LinearGradient>
+  );
+}

@@ -1,0 +1,2 @@
+export { addressSchema, type AddressValues, formatAddress, toAddressValues } from './address';
+export { AddressFields } from './address-fields';

@@ -1,0 +1,40 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Chip, Sheet, TextField } from '@/shared/components/ui';
+
+const MAX_NOTE_LENGTH = 140;
+
+export function NoteChip({ note, onChange }: { note: string; onChange: (note: string) => void }) {
+  const { t } = useTranslation(['payment', 'common']);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = () => setIsOpen(false);
+
+  return (
+    <>
+      <Chip
+        label={note.trim() || t('note.add')}
+        icon={PenLine}
+        className="max-w-full"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isOpen={isOpen}
+        onClose={closeSheet}
+        footer={<Button label={t('common:actions.done')} onPress={closeSheet} />}
+      >
+        <TextField
+          label={t('note.label')}
+          hint={t('note.hint', { length: note.length, maxLength: MAX_NOTE_LENGTH })}
+          value={note}
+          maxLength={MAX_NOTE_LENGTH}
+          autoFocus
+          enterKeyHint="done"
+          onChangeText={onChange}
+          onSubmitEditing={closeSheet}
+        />
+      </Sheet>
+    </>
+  );
+}

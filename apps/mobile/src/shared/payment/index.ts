@@ -1,0 +1,8 @@
+export { AmountKeypad } from './components/amount-keypad';
+export { type AmountEntry, AmountScreen } from './components/amount-screen';
+export { PaymentResolver } from './components/payment-resolver';
+export { PaymentScreen } from './components/payment-screen';
+export { PaymentSheet } from './components/payment-sheet';
+export { SourceAccountRow } from './components/source-account';
+export { definePaymentRequest, type Payment, type PaymentResult } from './payment-request';
+export { openReceipt } from './use-payment';
