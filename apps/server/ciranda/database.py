@@ -23,6 +23,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Text,
     func,
+    select,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
@@ -96,6 +97,11 @@ def run_after_commit(callback: Callable[[], None]) -> None:
 def lock_rows(statement: SelectT) -> SelectT:
     """Make `statement` lock its rows `FOR NO KEY UPDATE` and refresh objects that are already loaded."""
     return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
+
+
+def acquire_named_lock(name: str) -> None:
+    """Hold an advisory lock until the transaction ends. It guards a rule that has no row to lock yet."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
 def match_search_text(column: SQLColumnExpression[Any], search_text: str) -> ColumnElement[bool]:

@@ -31,6 +31,10 @@ class Settings(BaseSettings):
     cash_network_webhook_secret: Secret
     card_issuer_webhook_secret: Secret
 
+    code_hourly_limit_per_phone: int = 5
+    # Mobile carriers put many subscribers behind one address.
+    code_hourly_limit_per_ip: int = 30
+
     withdrawal_minimum_cents: int = 2_000
     withdrawal_multiple_cents: int = 1_000
     withdrawal_daily_limit_cents: int = 100_000

@@ -1,7 +1,13 @@
 """The real adapters, configured from the environment."""
 
+from ciranda.partners.http import PartnerSettings, create_http_client
+from ciranda.partners.mail import MailSettings, SmtpMailer
 from ciranda.partners.registry import Partners
+from ciranda.partners.sms import HttpSmsGateway
 
 
 def create_production_partners() -> Partners:
-    return Partners()
+    return Partners(
+        sms=HttpSmsGateway(create_http_client(PartnerSettings(_env_prefix="SMS_GATEWAY_"))),
+        mail=SmtpMailer(MailSettings()),
+    )

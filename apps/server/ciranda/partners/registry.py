@@ -2,7 +2,13 @@
 
 from dataclasses import dataclass
 
+from ciranda.partners.mail import Mailer
+from ciranda.partners.sms import SmsGateway
+
 
 @dataclass(frozen=True, kw_only=True)
 class Partners:
     """One implementation of each partner's Protocol."""
+
+    sms: SmsGateway
+    mail: Mailer

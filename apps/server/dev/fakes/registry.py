@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from ciranda.clock import Clock
 from ciranda.context import get_partners
 from ciranda.partners.registry import Partners
+from dev.fakes.mail import FakeMailer
+from dev.fakes.sms import FakeSmsGateway
 from dev.fakes.store import FakeStore
 
 
@@ -12,9 +14,15 @@ from dev.fakes.store import FakeStore
 class FakePartners(Partners):
     """Narrows each partner to its fake, whose extra methods the simulator and the tests use."""
 
+    sms: FakeSmsGateway
+    mail: FakeMailer
+
 
 def create_fake_partners(store: FakeStore, clock: Clock) -> FakePartners:
-    return FakePartners()
+    return FakePartners(
+        sms=FakeSmsGateway(store, clock),
+        mail=FakeMailer(store, clock),
+    )
 
 
 def get_fake_partners() -> FakePartners:

@@ -10,6 +10,32 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "identity_images",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_identity_images")),
+    )
+    op.create_table(
+        "one_time_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("destination", sa.Text(), nullable=False),
+        sa.Column("ip_address", sa.Text(), nullable=False),
+        sa.Column("code_digest", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.BigInteger(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_one_time_codes")),
+    )
+    op.create_index(op.f("ix_one_time_codes_created_at"), "one_time_codes", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_one_time_codes_ip_address_created_at"), "one_time_codes", ["ip_address", "created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_one_time_codes_subject_created_at"), "one_time_codes", ["subject", "created_at"], unique=False
+    )
+    op.create_table(
         "operator_sign_in_attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -40,6 +66,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_operators")),
         sa.UniqueConstraint("email", name=op.f("uq_operators_email")),
         sa.UniqueConstraint("session_token", name=op.f("uq_operators_session_token")),
+    )
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "channel", sa.Enum("sms", "mail", name="messagechannel", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("attachment_filename", sa.Text(), nullable=False),
+        sa.Column("attachment_content_type", sa.Text(), nullable=False),
+        sa.Column("attachment_content", sa.LargeBinary(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "sent", "failed", name="messagestatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(op.f("ix_outbox_messages_created_at"), "outbox_messages", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_outbox_messages_next_attempt_at"),
+        "outbox_messages",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_recipient_kind_created_at"),
+        "outbox_messages",
+        ["recipient", "kind", "created_at"],
+        unique=False,
     )
     op.create_table(
         "users",
@@ -246,6 +309,25 @@ def upgrade() -> None:
         op.f("ix_notifications_user_id_created_at_id"), "notifications", ["user_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "phone_verifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("token_digest", sa.Text(), nullable=False),
+        sa.Column(
+            "used_for",
+            sa.Enum("sign_in", "registration", "recovery", name="verificationuse", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("registered_user_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["registered_user_id"], ["users.id"], name=op.f("fk_phone_verifications_registered_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_phone_verifications")),
+        sa.UniqueConstraint("token_digest", name=op.f("uq_phone_verifications_token_digest")),
+    )
+    op.create_index(op.f("ix_phone_verifications_created_at"), "phone_verifications", ["created_at"], unique=False)
+    op.create_table(
         "pin_credentials",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("pin_hash", sa.Text(), nullable=False),
@@ -254,6 +336,73 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pin_credentials_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_pin_credentials")),
     )
+    op.create_table(
+        "recovery_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("pin_hash", sa.Text(), nullable=False),
+        sa.Column("language", sa.Enum("pt-BR", "en", name="language", native_enum=False, length=40), nullable=False),
+        sa.Column("cpf", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("document_photo_id", sa.Uuid(), nullable=False),
+        sa.Column("selfie_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "approved", "rejected", "withdrawn", name="reviewstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["document_photo_id"], ["identity_images.id"], name=op.f("fk_recovery_requests_document_photo_id")
+        ),
+        sa.ForeignKeyConstraint(["selfie_id"], ["identity_images.id"], name=op.f("fk_recovery_requests_selfie_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_recovery_requests_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recovery_requests")),
+    )
+    op.create_index(
+        op.f("ix_recovery_requests_created_at"),
+        "recovery_requests",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_recovery_requests_user_id"), "recovery_requests", ["user_id"], unique=False)
+    op.create_table(
+        "registrations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("birth_date", sa.Date(), nullable=False),
+        sa.Column("address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("cpf", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("document_photo_id", sa.Uuid(), nullable=False),
+        sa.Column("selfie_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "approved", "rejected", "withdrawn", name="reviewstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["document_photo_id"], ["identity_images.id"], name=op.f("fk_registrations_document_photo_id")
+        ),
+        sa.ForeignKeyConstraint(["selfie_id"], ["identity_images.id"], name=op.f("fk_registrations_selfie_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_registrations_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_registrations")),
+    )
+    op.create_index(
+        op.f("ix_registrations_created_at"),
+        "registrations",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_registrations_user_id"), "registrations", ["user_id"], unique=False)
     op.create_table(
         "ledger_transfers",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -502,7 +651,21 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_ledger_transfers_destination_account_id"), table_name="ledger_transfers")
     op.drop_table("ledger_transfers")
+    op.drop_index(op.f("ix_registrations_user_id"), table_name="registrations")
+    op.drop_index(
+        op.f("ix_registrations_created_at"), table_name="registrations", postgresql_where=sa.text("status = 'pending'")
+    )
+    op.drop_table("registrations")
+    op.drop_index(op.f("ix_recovery_requests_user_id"), table_name="recovery_requests")
+    op.drop_index(
+        op.f("ix_recovery_requests_created_at"),
+        table_name="recovery_requests",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_table("recovery_requests")
     op.drop_table("pin_credentials")
+    op.drop_index(op.f("ix_phone_verifications_created_at"), table_name="phone_verifications")
+    op.drop_table("phone_verifications")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index("ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("read_at IS NULL"))
     op.drop_table("notifications")
@@ -524,7 +687,20 @@ def downgrade() -> None:
         op.f("ix_users_cpf"), table_name="users", postgresql_where=sa.text("status IN ('approved', 'blocked')")
     )
     op.drop_table("users")
+    op.drop_index(op.f("ix_outbox_messages_recipient_kind_created_at"), table_name="outbox_messages")
+    op.drop_index(
+        op.f("ix_outbox_messages_next_attempt_at"),
+        table_name="outbox_messages",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_outbox_messages_created_at"), table_name="outbox_messages")
+    op.drop_table("outbox_messages")
     op.drop_table("operators")
     op.drop_index(op.f("ix_operator_sign_in_attempts_ip_address"), table_name="operator_sign_in_attempts")
     op.drop_index(op.f("ix_operator_sign_in_attempts_email_digest"), table_name="operator_sign_in_attempts")
     op.drop_table("operator_sign_in_attempts")
+    op.drop_index(op.f("ix_one_time_codes_subject_created_at"), table_name="one_time_codes")
+    op.drop_index(op.f("ix_one_time_codes_ip_address_created_at"), table_name="one_time_codes")
+    op.drop_index(op.f("ix_one_time_codes_created_at"), table_name="one_time_codes")
+    op.drop_table("one_time_codes")
+    op.drop_table("identity_images")

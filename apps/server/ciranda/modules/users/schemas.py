@@ -1,10 +1,52 @@
+import re
 from datetime import date, datetime
+from typing import Any
 from uuid import UUID
 
-from ciranda.api.schemas import ResponseModel
+from pydantic import Field, field_validator
+
+from ciranda.api.schemas import RequestModel, ResponseModel
+from ciranda.formats.text import normalize_text
 from ciranda.modules.users.models import User, UserStatus
 from ciranda.modules.users.pin import find_pin_lock_end
 from ciranda.translations import Language
+
+STATE_CODE_PATTERN = re.compile("AC|AL|AM|AP|BA|CE|DF|ES|GO|MA|MG|MS|MT|PA|PB|PE|PI|PR|RJ|RN|RO|RR|RS|SC|SE|SP|TO")
+
+
+class AddressRequest(RequestModel):
+    postal_code: str = Field(max_length=20)
+    street: str = Field(min_length=1, max_length=120)
+    number: str = Field(min_length=1, max_length=20)
+    complement: str | None = Field(default=None, max_length=60)
+    neighborhood: str = Field(min_length=1, max_length=80)
+    city: str = Field(min_length=1, max_length=80)
+    state: str = Field(max_length=2)
+
+    @field_validator("postal_code")
+    @classmethod
+    def parse_postal_code(cls, text: str) -> str:
+        digits = re.sub(r"[ .-]", "", normalize_text(text))
+        if not re.fullmatch(r"[0-9]{8}", digits):
+            raise ValueError("postal_code does not have 8 digits")
+        return digits
+
+    @field_validator("state")
+    @classmethod
+    def parse_state(cls, text: str) -> str:
+        if not STATE_CODE_PATTERN.fullmatch(text.upper()):
+            raise ValueError("state is not the code of a Brazilian state")
+        return text.upper()
+
+    def dump_address(self) -> dict[str, Any]:
+        """Return the address as it is stored."""
+        address = self.model_dump(include=set(AddressRequest.model_fields), by_alias=False)
+        return address | {"complement": self.complement or None}
+
+
+class ProfileUpdateRequest(RequestModel):
+    address: AddressRequest | None = None
+    language: Language | None = None
 
 
 class AddressResponse(ResponseModel):
@@ -31,6 +73,15 @@ class UserResponse(ResponseModel):
     block_reason: str | None
     pin_locked_until: datetime | None = None
     created_at: datetime
+
+
+class ClosureBlockerResponse(ResponseModel):
+    code: str
+    message: str
+
+
+class ClosureResponse(ResponseModel):
+    blockers: list[ClosureBlockerResponse]
 
 
 def build_user_response(user: User) -> UserResponse:

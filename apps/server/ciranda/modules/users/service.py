@@ -1,10 +1,15 @@
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
 
 from ciranda.database import db, lock_rows
-from ciranda.modules.users.errors import UserBlockedError, UserNotApprovedError
+from ciranda.formats.mobile_number import parse_mobile_number
+from ciranda.formats.text import FormatError
+from ciranda.live_events import Topic, publish_refetch
+from ciranda.modules.users.errors import InvalidPhoneError, UserBlockedError, UserNotApprovedError
 from ciranda.modules.users.models import User, UserStatus
+from ciranda.translations import Language
 
 
 def get_user(user_id: UUID) -> User:
@@ -18,6 +23,28 @@ def lock_user(user_id: UUID) -> User:
 
 def find_user_by_phone(phone: str) -> User | None:
     return db.session.scalar(select(User).where(User.phone == phone, User.is_phone_attached))
+
+
+def find_user_by_cpf(cpf: str) -> User | None:
+    """Return the one user whose claim on `cpf` an operator has approved."""
+    return db.session.scalar(
+        select(User).where(User.cpf == cpf, User.status.in_([UserStatus.APPROVED, UserStatus.BLOCKED]))
+    )
+
+
+def parse_phone(text: str) -> str:
+    """Return a typed mobile number in E.164."""
+    try:
+        return parse_mobile_number(text)
+    except FormatError as error:
+        raise InvalidPhoneError(error.code) from error
+
+
+def update_profile(user: User, *, address: dict[str, Any] | None, language: Language | None) -> None:
+    """None leaves a value as it is."""
+    user.address = address or user.address
+    user.language = language or user.language
+    publish_refetch(user.id, Topic.ME)
 
 
 def require_approved(user: User) -> None:

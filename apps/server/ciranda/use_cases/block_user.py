@@ -1,0 +1,38 @@
+"""An operator blocks or unblocks a user. A blocked user keeps the statement and the chat, and nothing goes out."""
+
+from uuid import UUID
+
+from ciranda.database import db
+from ciranda.live_events import Topic, publish_refetch
+from ciranda.modules.notifications.alerts import send_notification_by_mail
+from ciranda.modules.notifications.models import SubjectType
+from ciranda.modules.notifications.service import notify_user
+from ciranda.modules.users.errors import UserStatusChangedError
+from ciranda.modules.users.models import User, UserStatus
+from ciranda.modules.users.service import lock_user
+
+
+def block_user(user_id: UUID, reason: str) -> User:
+    """Commit the status first, so that a slow or failed clean-up cannot leave the account open."""
+    user = change_status(user_id, UserStatus.APPROVED, UserStatus.BLOCKED)
+    user.block_reason = reason
+    send_notification_by_mail(notify_user(user.id, "account_blocked", SubjectType.PROFILE, reason=reason))
+    db.session.commit()
+
+    return user
+
+
+def unblock_user(user_id: UUID) -> User:
+    user = change_status(user_id, UserStatus.BLOCKED, UserStatus.APPROVED)
+    user.block_reason = None
+    send_notification_by_mail(notify_user(user.id, "account_unblocked", SubjectType.PROFILE))
+    return user
+
+
+def change_status(user_id: UUID, expected_status: UserStatus, status: UserStatus) -> User:
+    user = lock_user(user_id)
+    if user.status is not expected_status:
+        raise UserStatusChangedError(user.id, user.status, expected_status)
+    user.status = status
+    publish_refetch(user.id, Topic.ME)
+    return user
