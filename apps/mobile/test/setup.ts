@@ -24,6 +24,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Expo Router's testing library installs this mock, which lacks `useReducedMotion`.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
 jest.mock('expo-network', () => jest.requireActual('./fake-network'));
 jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
