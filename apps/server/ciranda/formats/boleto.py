@@ -44,7 +44,7 @@ class Boleto:
 
 
 class BoletoError(FormatError):
-    """Codes: boleto_invalid_character, _length, _value_identifier and _check_digit."""
+    format_name = "boleto"
 
 
 def parse_boleto(text: str, reference_date: date) -> Boleto:
@@ -83,7 +83,7 @@ def insert_general_check_digit(payload: str) -> str:
 def _extract_digits(text: str) -> str:
     digits = re.sub(r"[ .-]", "", normalize_text(text))
     if re.search(r"[^0-9]", digits):
-        raise BoletoError("boleto_invalid_character")
+        raise BoletoError("invalid_character")
     return digits
 
 
@@ -98,17 +98,17 @@ def _convert_to_barcode(digits: str) -> str:
     if not is_utility and (len(digits) == BANK_LINE_LENGTH or is_short_line):
         line = digits.ljust(BANK_LINE_LENGTH, "0")
         return line[:4] + line[32:] + line[4:9] + line[10:20] + line[21:31]
-    raise BoletoError("boleto_invalid_length")
+    raise BoletoError("invalid_length")
 
 
 def _validate_check_digits(digits: str, barcode: str) -> None:
     is_line = len(digits) != BARCODE_LENGTH
     if is_line and not _extract_digits(format_boleto_line(barcode)).startswith(digits):
-        raise BoletoError("boleto_invalid_check_digit")
+        raise BoletoError("invalid_check_digit")
 
     index = 3 if barcode.startswith(UTILITY_PREFIX) else 4
     if insert_general_check_digit(barcode[:index] + barcode[index + 1 :]) != barcode:
-        raise BoletoError("boleto_invalid_check_digit")
+        raise BoletoError("invalid_check_digit")
 
 
 def _calculate_utility_check_digit(digits: str, value_identifier: str) -> str:
@@ -116,7 +116,7 @@ def _calculate_utility_check_digit(digits: str, value_identifier: str) -> str:
         return str(luhn.calc_check_digit(digits))
     if value_identifier in MODULO_11_VALUE_IDENTIFIERS:
         return _calculate_modulo_11_digit(digits, fallback_digit="0")
-    raise BoletoError("boleto_invalid_value_identifier")
+    raise BoletoError("invalid_value_identifier")
 
 
 def _calculate_modulo_11_digit(digits: str, fallback_digit: str) -> str:

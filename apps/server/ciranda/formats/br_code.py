@@ -46,8 +46,7 @@ class BrCode:
 
 
 class InvalidBrCodeError(FormatError):
-    """Codes: empty_input, not_br_code, malformed_crc, crc_mismatch, malformed_tlv, not_pix, unsupported_recurrence,
-    unsupported_withdrawal, unsupported_currency, invalid_key, invalid_url, invalid_amount, invalid_txid."""
+    format_name = "br_code"
 
 
 def is_br_code(text: str) -> bool:

@@ -14,8 +14,7 @@ LEGACY_NATIONAL_LENGTH = 10
 
 
 class InvalidMobileNumberError(FormatError):
-    """Codes: empty_input, invalid_character, invalid_length, unsupported_country, not_a_mobile_number,
-    invalid_area_code, missing_ninth_digit, invalid_subscriber_number."""
+    format_name = "mobile_number"
 
 
 def parse_mobile_number(text: str, *, insert_ninth_digit: bool = False) -> str:

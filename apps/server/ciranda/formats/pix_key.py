@@ -37,14 +37,14 @@ class PixKey:
 
 
 class InvalidPixKeyError(FormatError):
-    """Codes: empty_input, invalid_key, br_code_not_key, ambiguous_cpf_or_phone."""
+    format_name = "pix_key"
 
 
 class AmbiguousPixKeyError(InvalidPixKeyError):
     """Eleven bare digits that are both a CPF and a mobile number. The user chooses among `candidates`."""
 
     def __init__(self, candidates: list[PixKey]) -> None:
-        super().__init__("ambiguous_cpf_or_phone")
+        super().__init__("ambiguous_cpf_or_phone", candidates=candidates)
         self.candidates = candidates
 
 

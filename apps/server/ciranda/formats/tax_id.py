@@ -24,7 +24,7 @@ class TaxId:
 
 
 class InvalidTaxIdError(FormatError):
-    """Codes: empty_input, invalid_length, invalid_character, repeated_digits, invalid_check_digit, not_a_cpf."""
+    format_name = "tax_id"
 
 
 def parse_tax_id(text: str) -> TaxId:

@@ -1,14 +1,20 @@
 """Normalisation of typed and pasted text, and the error that every parser raises."""
 
 import unicodedata
+from typing import Any
+
+from ciranda.errors import CodedError
 
 
-class FormatError(ValueError):
-    """A refused input. `code` names the cause; the message never contains the input, which is personal data."""
+class FormatError(CodedError, ValueError):
+    """A refused input, coded as `<format_name>_<reason>`. The message omits the input, which is personal data."""
 
-    def __init__(self, code: str) -> None:
-        super().__init__(f"text refused with code={code}")
-        self.code = code
+    format_name: str
+
+    def __init__(self, reason: str, **details: Any) -> None:
+        super().__init__(f"{self.format_name} refused with reason={reason}", **details)
+        self.reason = reason
+        self.code = f"{self.format_name}_{reason}"
 
 
 def normalize_text(text: str) -> str:

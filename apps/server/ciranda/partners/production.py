@@ -2,6 +2,7 @@
 
 from ciranda.partners.http import PartnerSettings, create_http_client
 from ciranda.partners.mail import MailSettings, SmtpMailer
+from ciranda.partners.pix.http_provider import create_http_pix_provider
 from ciranda.partners.registry import Partners
 from ciranda.partners.sms import HttpSmsGateway
 
@@ -10,4 +11,5 @@ def create_production_partners() -> Partners:
     return Partners(
         sms=HttpSmsGateway(create_http_client(PartnerSettings(_env_prefix="SMS_GATEWAY_"))),
         mail=SmtpMailer(MailSettings()),
+        pix=create_http_pix_provider(),
     )

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from ciranda.partners.mail import Mailer
 from ciranda.partners.sms import SmsGateway
+from ciranda.partners.pix.provider import PixProvider
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -12,3 +13,4 @@ class Partners:
 
     sms: SmsGateway
     mail: Mailer
+    pix: PixProvider

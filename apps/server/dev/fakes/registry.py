@@ -7,6 +7,7 @@ from ciranda.context import get_partners
 from ciranda.partners.registry import Partners
 from dev.fakes.mail import FakeMailer
 from dev.fakes.sms import FakeSmsGateway
+from dev.fakes.pix.provider import FakePixProvider
 from dev.fakes.store import FakeStore
 
 
@@ -16,12 +17,14 @@ class FakePartners(Partners):
 
     sms: FakeSmsGateway
     mail: FakeMailer
+    pix: FakePixProvider
 
 
 def create_fake_partners(store: FakeStore, clock: Clock) -> FakePartners:
     return FakePartners(
         sms=FakeSmsGateway(store, clock),
         mail=FakeMailer(store, clock),
+        pix=FakePixProvider(store, clock),
     )
 
 

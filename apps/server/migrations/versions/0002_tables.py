@@ -105,6 +105,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "pix_reconciliation_checkpoints",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("listed_until", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pix_reconciliation_checkpoints")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -337,6 +343,51 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_pin_credentials")),
     )
     op.create_table(
+        "pix_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("cpf", "cnpj", "phone", "email", "evp", name="pixkeytype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "registering",
+                "active",
+                "rejected",
+                "deleting",
+                "deleted",
+                name="pixkeystatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("txid", sa.Text(), nullable=False),
+        sa.Column("is_chosen_as_default", sa.Boolean(), nullable=False),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pix_keys_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pix_keys")),
+        sa.UniqueConstraint("txid", name=op.f("uq_pix_keys_txid")),
+    )
+    op.create_index(
+        "ix_pix_keys_active_value", "pix_keys", ["value"], unique=True, postgresql_where=sa.text("status = 'active'")
+    )
+    op.create_index(
+        "ix_pix_keys_unsynchronized",
+        "pix_keys",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('registering', 'deleting')"),
+    )
+    op.create_index(op.f("ix_pix_keys_user_id"), "pix_keys", ["user_id"], unique=False)
+    op.create_index(op.f("ix_pix_keys_value"), "pix_keys", ["value"], unique=False)
+    op.create_table(
         "recovery_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -444,6 +495,76 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_ledger_transfers_source_account_id"), "ledger_transfers", ["source_account_id"], unique=False
+    )
+    op.create_table(
+        "pix_charges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key_id", sa.Uuid(), nullable=False),
+        sa.Column("txid", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("br_code", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_count", sa.BigInteger(), nullable=False),
+        sa.Column("received_cents", sa.BigInteger(), nullable=False),
+        sa.Column("is_removal_due", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["key_id"], ["pix_keys.id"], name=op.f("fk_pix_charges_key_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pix_charges_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pix_charges")),
+        sa.UniqueConstraint("txid", name=op.f("uq_pix_charges_txid")),
+    )
+    op.create_index(
+        "ix_pix_charges_removal_due", "pix_charges", ["id"], unique=False, postgresql_where=sa.text("is_removal_due")
+    )
+    op.create_index(
+        "ix_pix_charges_unsettled",
+        "pix_charges",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("paid_at IS NULL AND cancelled_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_pix_charges_user_id_created_at_id"), "pix_charges", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "salary_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column("is_automatic_transfer_enabled", sa.Boolean(), nullable=False),
+        sa.Column("bank_name", sa.Text(), nullable=True),
+        sa.Column("bank_code", sa.Text(), nullable=True),
+        sa.Column("branch", sa.Text(), nullable=True),
+        sa.Column("number", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_salary_accounts_account_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_salary_accounts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_salary_accounts")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_salary_accounts_user_id")),
+    )
+    op.create_index(
+        "ix_salary_accounts_unopened",
+        "salary_accounts",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("number IS NULL"),
+    )
+    op.create_table(
+        "salary_deposits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Text(), nullable=False),
+        sa.Column("salary_account_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["salary_account_id"], ["salary_accounts.id"], name=op.f("fk_salary_deposits_salary_account_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_salary_deposits")),
+        sa.UniqueConstraint("event_id", name=op.f("uq_salary_deposits_event_id")),
     )
     op.create_table(
         "transactions",
@@ -604,6 +725,69 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
+        "pix_received_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_to_end_id", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "credited",
+                "returning",
+                "returned",
+                "suspended",
+                name="receivedpaymentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column("payer_name", sa.Text(), nullable=True),
+        sa.Column("payer_tax_id", sa.Text(), nullable=True),
+        sa.Column("payer_institution", sa.Text(), nullable=True),
+        sa.Column("is_payer_lookup_due", sa.Boolean(), nullable=False),
+        sa.Column("payer_user_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("charge_id", sa.Uuid(), nullable=True),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["charge_id"], ["pix_charges.id"], name=op.f("fk_pix_received_payments_charge_id")),
+        sa.ForeignKeyConstraint(["payer_user_id"], ["users.id"], name=op.f("fk_pix_received_payments_payer_user_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_pix_received_payments_transaction_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pix_received_payments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pix_received_payments")),
+        sa.UniqueConstraint("end_to_end_id", name=op.f("uq_pix_received_payments_end_to_end_id")),
+        sa.UniqueConstraint("transaction_id", name=op.f("uq_pix_received_payments_transaction_id")),
+    )
+    op.create_index(op.f("ix_pix_received_payments_charge_id"), "pix_received_payments", ["charge_id"], unique=False)
+    op.create_index(
+        "ix_pix_received_payments_payer_due",
+        "pix_received_payments",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("is_payer_lookup_due"),
+    )
+    op.create_index(
+        "ix_pix_received_payments_returning",
+        "pix_received_payments",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'returning'"),
+    )
+    op.create_index(
+        op.f("ix_pix_received_payments_user_id_id"), "pix_received_payments", ["user_id", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_pix_received_payments_user_id_settled_at"),
+        "pix_received_payments",
+        ["user_id", "settled_at"],
+        unique=False,
+    )
+    op.create_table(
         "chat_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -624,6 +808,20 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("chat_messages")
+    op.drop_index(op.f("ix_pix_received_payments_user_id_settled_at"), table_name="pix_received_payments")
+    op.drop_index(op.f("ix_pix_received_payments_user_id_id"), table_name="pix_received_payments")
+    op.drop_index(
+        "ix_pix_received_payments_returning",
+        table_name="pix_received_payments",
+        postgresql_where=sa.text("status = 'returning'"),
+    )
+    op.drop_index(
+        "ix_pix_received_payments_payer_due",
+        table_name="pix_received_payments",
+        postgresql_where=sa.text("is_payer_lookup_due"),
+    )
+    op.drop_index(op.f("ix_pix_received_payments_charge_id"), table_name="pix_received_payments")
+    op.drop_table("pix_received_payments")
     op.drop_index(
         op.f("ix_partner_payments_next_attempt_at"),
         table_name="partner_payments",
@@ -643,6 +841,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_transactions_owner_id_created_at_id"), table_name="transactions")
     op.drop_index(op.f("ix_transactions_account_id_created_at_id"), table_name="transactions")
     op.drop_table("transactions")
+    op.drop_table("salary_deposits")
+    op.drop_index(
+        "ix_salary_accounts_unopened", table_name="salary_accounts", postgresql_where=sa.text("number IS NULL")
+    )
+    op.drop_table("salary_accounts")
+    op.drop_index(op.f("ix_pix_charges_user_id_created_at_id"), table_name="pix_charges")
+    op.drop_index(
+        "ix_pix_charges_unsettled",
+        table_name="pix_charges",
+        postgresql_where=sa.text("paid_at IS NULL AND cancelled_at IS NULL"),
+    )
+    op.drop_index("ix_pix_charges_removal_due", table_name="pix_charges", postgresql_where=sa.text("is_removal_due"))
+    op.drop_table("pix_charges")
     op.drop_index(op.f("ix_ledger_transfers_source_account_id"), table_name="ledger_transfers")
     op.drop_index(
         op.f("ix_ledger_transfers_original_transfer_id"),
@@ -663,6 +874,15 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.drop_table("recovery_requests")
+    op.drop_index(op.f("ix_pix_keys_value"), table_name="pix_keys")
+    op.drop_index(op.f("ix_pix_keys_user_id"), table_name="pix_keys")
+    op.drop_index(
+        "ix_pix_keys_unsynchronized",
+        table_name="pix_keys",
+        postgresql_where=sa.text("status IN ('registering', 'deleting')"),
+    )
+    op.drop_index("ix_pix_keys_active_value", table_name="pix_keys", postgresql_where=sa.text("status = 'active'"))
+    op.drop_table("pix_keys")
     op.drop_table("pin_credentials")
     op.drop_index(op.f("ix_phone_verifications_created_at"), table_name="phone_verifications")
     op.drop_table("phone_verifications")
@@ -687,6 +907,7 @@ def downgrade() -> None:
         op.f("ix_users_cpf"), table_name="users", postgresql_where=sa.text("status IN ('approved', 'blocked')")
     )
     op.drop_table("users")
+    op.drop_table("pix_reconciliation_checkpoints")
     op.drop_index(op.f("ix_outbox_messages_recipient_kind_created_at"), table_name="outbox_messages")
     op.drop_index(
         op.f("ix_outbox_messages_next_attempt_at"),

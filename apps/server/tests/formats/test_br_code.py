@@ -11,6 +11,7 @@ from ciranda.formats.br_code import (
     calculate_crc,
     parse_br_code,
 )
+from ciranda.translations import Language, load_messages
 
 KEY = "rosa@example.com"
 
@@ -70,7 +71,7 @@ def test_parse_br_code_reads_bare_digits_as_cpf():
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_code"),
+    ("text", "expected_reason"),
     [
         ("", "empty_input"),
         ("https://example.com/menu", "not_br_code"),
@@ -88,11 +89,12 @@ def test_parse_br_code_reads_bare_digits_as_cpf():
         (build_code(extra_fields="62070503A B"), "invalid_txid"),
     ],
 )
-def test_parse_br_code_names_cause_of_refusal(text, expected_code):
+def test_parse_br_code_names_cause_of_refusal(text, expected_reason):
     with pytest.raises(InvalidBrCodeError) as error:
         parse_br_code(text)
 
-    assert error.value.code == expected_code
+    assert error.value.reason == expected_reason
+    assert all(f"errors.{error.value.code}" in load_messages(language) for language in Language)
 
 
 @given(name=st.text(), city=st.text(), description=st.text(), amount_cents=st.integers(1, 10**12 - 1), key=st.uuids())

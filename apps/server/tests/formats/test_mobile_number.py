@@ -8,6 +8,7 @@ from ciranda.formats.mobile_number import (
     mask_mobile_number,
     parse_mobile_number,
 )
+from ciranda.translations import Language, load_messages
 
 
 @pytest.mark.parametrize(
@@ -27,7 +28,7 @@ def test_parse_mobile_number_returns_e164(text):
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_code"),
+    ("text", "expected_reason"),
     [
         ("", "empty_input"),
         ("81 9961A-3040", "invalid_character"),
@@ -39,11 +40,12 @@ def test_parse_mobile_number_returns_e164(text):
         ("(81) 49612-3040", "invalid_subscriber_number"),
     ],
 )
-def test_parse_mobile_number_names_cause_of_refusal(text, expected_code):
+def test_parse_mobile_number_names_cause_of_refusal(text, expected_reason):
     with pytest.raises(InvalidMobileNumberError) as error:
         parse_mobile_number(text)
 
-    assert error.value.code == expected_code
+    assert error.value.reason == expected_reason
+    assert all(f"errors.{error.value.code}" in load_messages(language) for language in Language)
 
 
 def test_parse_mobile_number_inserts_ninth_digit_on_request():

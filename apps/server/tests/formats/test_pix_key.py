@@ -11,6 +11,7 @@ from ciranda.formats.pix_key import (
     mask_pix_key,
     parse_pix_key,
 )
+from ciranda.translations import Language, load_messages
 
 
 @pytest.mark.parametrize(
@@ -31,7 +32,7 @@ def test_parse_pix_key_returns_canonical_form(text, expected_type, expected_valu
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_code"),
+    ("text", "expected_reason"),
     [
         pytest.param("\u200b", "empty_input", id="invisible"),
         pytest.param("819.961.230-40", "invalid_key", id="mistyped CPF whose digits are a phone number"),
@@ -42,11 +43,12 @@ def test_parse_pix_key_returns_canonical_form(text, expected_type, expected_valu
         pytest.param("00020126360014BR.GOV.BCB.PIX0114", "br_code_not_key", id="BR Code"),
     ],
 )
-def test_parse_pix_key_names_cause_of_refusal(text, expected_code):
+def test_parse_pix_key_names_cause_of_refusal(text, expected_reason):
     with pytest.raises(InvalidPixKeyError) as error:
         parse_pix_key(text)
 
-    assert error.value.code == expected_code
+    assert error.value.reason == expected_reason
+    assert all(f"errors.{error.value.code}" in load_messages(language) for language in Language)
 
 
 def test_parse_pix_key_offers_both_readings_of_ambiguous_digits():

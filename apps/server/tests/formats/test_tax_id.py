@@ -11,6 +11,7 @@ from ciranda.formats.tax_id import (
     parse_cpf,
     parse_tax_id,
 )
+from ciranda.translations import Language, load_messages
 
 
 @pytest.mark.parametrize(
@@ -36,7 +37,7 @@ def test_parse_tax_id_normalises_cnpj(text, expected):
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_code"),
+    ("text", "expected_reason"),
     [
         (" ", "empty_input"),
         ("5299822472", "invalid_length"),
@@ -46,11 +47,12 @@ def test_parse_tax_id_normalises_cnpj(text, expected):
         ("11.222.333/0001-82", "invalid_check_digit"),
     ],
 )
-def test_parse_tax_id_names_cause_of_refusal(text, expected_code):
+def test_parse_tax_id_names_cause_of_refusal(text, expected_reason):
     with pytest.raises(InvalidTaxIdError) as error:
         parse_tax_id(text)
 
-    assert error.value.code == expected_code
+    assert error.value.reason == expected_reason
+    assert all(f"errors.{error.value.code}" in load_messages(language) for language in Language)
 
 
 def test_parse_cpf_refuses_cnpj():
