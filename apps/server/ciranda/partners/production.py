@@ -3,6 +3,9 @@
 from ciranda.partners.http import PartnerSettings, create_http_client
 from ciranda.partners.mail import MailSettings, SmtpMailer
 from ciranda.partners.pix.http_provider import create_http_pix_provider
+from ciranda.partners.bill_service import HttpBillService
+from ciranda.partners.cash_network import HttpCashNetwork
+from ciranda.partners.http import PartnerSettings, create_http_client
 from ciranda.partners.registry import Partners
 from ciranda.partners.sms import HttpSmsGateway
 
@@ -12,4 +15,6 @@ def create_production_partners() -> Partners:
         sms=HttpSmsGateway(create_http_client(PartnerSettings(_env_prefix="SMS_GATEWAY_"))),
         mail=SmtpMailer(MailSettings()),
         pix=create_http_pix_provider(),
+        bill_service=HttpBillService(create_http_client(PartnerSettings(_env_prefix="BILL_SERVICE_"))),
+        cash_network=HttpCashNetwork(create_http_client(PartnerSettings(_env_prefix="CASH_NETWORK_"))),
     )

@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from ciranda.partners.mail import Mailer
 from ciranda.partners.sms import SmsGateway
 from ciranda.partners.pix.provider import PixProvider
+from ciranda.partners.bill_service import BillService
+from ciranda.partners.cash_network import CashNetwork
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -14,3 +16,5 @@ class Partners:
     sms: SmsGateway
     mail: Mailer
     pix: PixProvider
+    bill_service: BillService
+    cash_network: CashNetwork

@@ -8,6 +8,8 @@ from ciranda.partners.registry import Partners
 from dev.fakes.mail import FakeMailer
 from dev.fakes.sms import FakeSmsGateway
 from dev.fakes.pix.provider import FakePixProvider
+from dev.fakes.bill_service import FakeBillService
+from dev.fakes.cash_network import FakeCashNetwork
 from dev.fakes.store import FakeStore
 
 
@@ -18,6 +20,8 @@ class FakePartners(Partners):
     sms: FakeSmsGateway
     mail: FakeMailer
     pix: FakePixProvider
+    bill_service: FakeBillService
+    cash_network: FakeCashNetwork
 
 
 def create_fake_partners(store: FakeStore, clock: Clock) -> FakePartners:
@@ -25,6 +29,8 @@ def create_fake_partners(store: FakeStore, clock: Clock) -> FakePartners:
         sms=FakeSmsGateway(store, clock),
         mail=FakeMailer(store, clock),
         pix=FakePixProvider(store, clock),
+        bill_service=FakeBillService(store, clock),
+        cash_network=FakeCashNetwork(store, clock),
     )
 
 

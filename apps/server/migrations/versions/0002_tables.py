@@ -248,6 +248,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_audit_entries_subject_id"), "audit_entries", ["subject_id"], unique=False)
     op.create_table(
+        "bill_quotes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("bill_id", sa.Text(), nullable=False),
+        sa.Column("barcode", sa.Text(), nullable=False),
+        sa.Column("payee_name", sa.Text(), nullable=False),
+        sa.Column("payee_tax_id", sa.Text(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=True),
+        sa.Column("fine_cents", sa.BigInteger(), nullable=False),
+        sa.Column("interest_cents", sa.BigInteger(), nullable=False),
+        sa.Column("discount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bill_quotes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bill_quotes")),
+    )
+    op.create_index(op.f("ix_bill_quotes_expires_at"), "bill_quotes", ["expires_at"], unique=False)
+    op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -637,6 +656,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_transactions_transfer_id"), "transactions", ["transfer_id"], unique=False)
     op.create_table(
+        "bill_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("bill_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("transfer_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "completed", "failed", name="paymentstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["transaction_id"], ["transactions.id"], name=op.f("fk_bill_payments_transaction_id")),
+        sa.ForeignKeyConstraint(["transfer_id"], ["ledger_transfers.id"], name=op.f("fk_bill_payments_transfer_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bill_payments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bill_payments")),
+        sa.UniqueConstraint("transfer_id", name=op.f("uq_bill_payments_transfer_id")),
+    )
+    op.create_index(
+        op.f("ix_bill_payments_bill_id"),
+        "bill_payments",
+        ["bill_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'failed'"),
+    )
+    op.create_table(
         "chat_threads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -788,6 +833,71 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "withdrawal_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("transfer_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("reversed_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active", "used", "expired", "cancelled", name="withdrawalcodestatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cash_point_id", sa.Text(), nullable=True),
+        sa.Column("cash_point_name", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_withdrawal_codes_account_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_withdrawal_codes_transaction_id")
+        ),
+        sa.ForeignKeyConstraint(["transfer_id"], ["ledger_transfers.id"], name=op.f("fk_withdrawal_codes_transfer_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_withdrawal_codes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawal_codes")),
+        sa.UniqueConstraint("transaction_id", name=op.f("uq_withdrawal_codes_transaction_id")),
+    )
+    op.create_index(
+        op.f("ix_withdrawal_codes_account_id"),
+        "withdrawal_codes",
+        ["account_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_withdrawal_codes_cash_point_id_resolved_at"),
+        "withdrawal_codes",
+        ["cash_point_id", "resolved_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'used'"),
+    )
+    op.create_index(
+        op.f("ix_withdrawal_codes_code"),
+        "withdrawal_codes",
+        ["code"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_withdrawal_codes_expires_at"),
+        "withdrawal_codes",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_withdrawal_codes_user_id_created_at_id"),
+        "withdrawal_codes",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "chat_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -804,10 +914,100 @@ def upgrade() -> None:
         ),
         sa.UniqueConstraint("thread_id", "sequence_number", name=op.f("uq_chat_messages_thread_id_sequence_number")),
     )
+    op.create_table(
+        "withdrawal_confirmation_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("request_digest", sa.Text(), nullable=False),
+        sa.Column("cpf_digest", sa.Text(), nullable=False),
+        sa.Column("withdrawal_code_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["withdrawal_code_id"],
+            ["withdrawal_codes.id"],
+            name=op.f("fk_withdrawal_confirmation_attempts_withdrawal_code_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawal_confirmation_attempts")),
+        sa.UniqueConstraint("reference", name=op.f("uq_withdrawal_confirmation_attempts_reference")),
+        sa.UniqueConstraint("withdrawal_code_id", name=op.f("uq_withdrawal_confirmation_attempts_withdrawal_code_id")),
+    )
+    op.create_index(
+        op.f("ix_withdrawal_confirmation_attempts_cpf_digest_created_at"),
+        "withdrawal_confirmation_attempts",
+        ["cpf_digest", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "withdrawal_disputes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("withdrawal_code_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "refunded", "rejected", name="disputestatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["withdrawal_code_id"], ["withdrawal_codes.id"], name=op.f("fk_withdrawal_disputes_withdrawal_code_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawal_disputes")),
+        sa.UniqueConstraint("withdrawal_code_id", name=op.f("uq_withdrawal_disputes_withdrawal_code_id")),
+    )
+    op.create_index(
+        "ix_withdrawal_disputes_unsent",
+        "withdrawal_disputes",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.create_table(
+        "withdrawal_reversals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("withdrawal_code_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["withdrawal_code_id"], ["withdrawal_codes.id"], name=op.f("fk_withdrawal_reversals_withdrawal_code_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawal_reversals")),
+        sa.UniqueConstraint("reference", name=op.f("uq_withdrawal_reversals_reference")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("withdrawal_reversals")
+    op.drop_index(
+        "ix_withdrawal_disputes_unsent", table_name="withdrawal_disputes", postgresql_where=sa.text("sent_at IS NULL")
+    )
+    op.drop_table("withdrawal_disputes")
+    op.drop_index(
+        op.f("ix_withdrawal_confirmation_attempts_cpf_digest_created_at"), table_name="withdrawal_confirmation_attempts"
+    )
+    op.drop_table("withdrawal_confirmation_attempts")
     op.drop_table("chat_messages")
+    op.drop_index(op.f("ix_withdrawal_codes_user_id_created_at_id"), table_name="withdrawal_codes")
+    op.drop_index(
+        op.f("ix_withdrawal_codes_expires_at"),
+        table_name="withdrawal_codes",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        op.f("ix_withdrawal_codes_code"), table_name="withdrawal_codes", postgresql_where=sa.text("status = 'active'")
+    )
+    op.drop_index(
+        op.f("ix_withdrawal_codes_cash_point_id_resolved_at"),
+        table_name="withdrawal_codes",
+        postgresql_where=sa.text("status = 'used'"),
+    )
+    op.drop_index(
+        op.f("ix_withdrawal_codes_account_id"),
+        table_name="withdrawal_codes",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_table("withdrawal_codes")
     op.drop_index(op.f("ix_pix_received_payments_user_id_settled_at"), table_name="pix_received_payments")
     op.drop_index(op.f("ix_pix_received_payments_user_id_id"), table_name="pix_received_payments")
     op.drop_index(
@@ -836,6 +1036,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_chat_threads_user_id_last_message_at_id"), table_name="chat_threads")
     op.drop_index(op.f("ix_chat_threads_status_last_message_at_id"), table_name="chat_threads")
     op.drop_table("chat_threads")
+    op.drop_index(
+        op.f("ix_bill_payments_bill_id"), table_name="bill_payments", postgresql_where=sa.text("status <> 'failed'")
+    )
+    op.drop_table("bill_payments")
     op.drop_index(op.f("ix_transactions_transfer_id"), table_name="transactions")
     op.drop_index("ix_transactions_pending", table_name="transactions", postgresql_where=sa.text("status = 'pending'"))
     op.drop_index(op.f("ix_transactions_owner_id_created_at_id"), table_name="transactions")
@@ -892,6 +1096,8 @@ def downgrade() -> None:
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_bill_quotes_expires_at"), table_name="bill_quotes")
+    op.drop_table("bill_quotes")
     op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_operator_id_created_at_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_created_at_id"), table_name="audit_entries")
