@@ -1,11 +1,10 @@
 """The real adapters, configured from the environment."""
 
-from ciranda.partners.http import PartnerSettings, create_http_client
-from ciranda.partners.mail import MailSettings, SmtpMailer
-from ciranda.partners.pix.http_provider import create_http_pix_provider
 from ciranda.partners.bill_service import HttpBillService
 from ciranda.partners.cash_network import HttpCashNetwork
 from ciranda.partners.http import PartnerSettings, create_http_client
+from ciranda.partners.mail import MailSettings, SmtpMailer
+from ciranda.partners.pix.http_provider import create_http_pix_provider
 from ciranda.partners.registry import Partners
 from ciranda.partners.sms import HttpSmsGateway
 

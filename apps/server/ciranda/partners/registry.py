@@ -2,11 +2,11 @@
 
 from dataclasses import dataclass
 
-from ciranda.partners.mail import Mailer
-from ciranda.partners.sms import SmsGateway
-from ciranda.partners.pix.provider import PixProvider
 from ciranda.partners.bill_service import BillService
 from ciranda.partners.cash_network import CashNetwork
+from ciranda.partners.mail import Mailer
+from ciranda.partners.pix.provider import PixProvider
+from ciranda.partners.sms import SmsGateway
 
 
 @dataclass(frozen=True, kw_only=True)

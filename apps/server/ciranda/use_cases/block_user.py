@@ -10,6 +10,7 @@ from ciranda.modules.notifications.service import notify_user
 from ciranda.modules.users.errors import UserStatusChangedError
 from ciranda.modules.users.models import User, UserStatus
 from ciranda.modules.users.service import lock_user
+from ciranda.modules.withdrawals.service import cancel_active_codes
 
 
 def block_user(user_id: UUID, reason: str) -> User:
@@ -19,6 +20,7 @@ def block_user(user_id: UUID, reason: str) -> User:
     send_notification_by_mail(notify_user(user.id, "account_blocked", SubjectType.PROFILE, reason=reason))
     db.session.commit()
 
+    cancel_active_codes(user.id)
     return user
 
 

@@ -5,11 +5,11 @@ from dataclasses import dataclass
 from ciranda.clock import Clock
 from ciranda.context import get_partners
 from ciranda.partners.registry import Partners
-from dev.fakes.mail import FakeMailer
-from dev.fakes.sms import FakeSmsGateway
-from dev.fakes.pix.provider import FakePixProvider
 from dev.fakes.bill_service import FakeBillService
 from dev.fakes.cash_network import FakeCashNetwork
+from dev.fakes.mail import FakeMailer
+from dev.fakes.pix.provider import FakePixProvider
+from dev.fakes.sms import FakeSmsGateway
 from dev.fakes.store import FakeStore
 
 
