@@ -8,6 +8,7 @@ from sqlalchemy import Select, func, select
 
 from ciranda.console.models import Operator, OperatorRole
 from ciranda.database import db
+from ciranda.modules.cards.shortfalls import select_shortfalls
 from ciranda.modules.chat.agent_service import select_waiting_threads
 
 
@@ -31,7 +32,9 @@ NAVIGATION: dict[str, list[NavigationItem]] = {
             "Chat", "message-circle", "console_chat.list_threads", select_waiting_threads, OperatorRole.AGENT
         ),
     ],
-    "Operações": [],
+    "Operações": [
+        NavigationItem("A descoberto", "credit-card", "console_shortfalls.list_shortfalls", select_shortfalls),
+    ],
     "Administração": [
         NavigationItem("Auditoria", "scroll-text", "console_audit.list_entries"),
     ],

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from ciranda.partners.bill_service import BillService
+from ciranda.partners.card_issuer import CardIssuer
 from ciranda.partners.cash_network import CashNetwork
 from ciranda.partners.mail import Mailer
 from ciranda.partners.pix.provider import PixProvider
@@ -13,6 +14,7 @@ from ciranda.partners.sms import SmsGateway
 class Partners:
     """One implementation of each partner's Protocol."""
 
+    card_issuer: CardIssuer
     sms: SmsGateway
     mail: Mailer
     pix: PixProvider

@@ -8,6 +8,8 @@ from ciranda import ledger
 from ciranda.context import get_current_time
 from ciranda.modules.accounts.service import list_accounts
 from ciranda.modules.auth.device_sessions import revoke_all_device_sessions
+from ciranda.modules.cards.service import cancel_cards
+from ciranda.modules.cards.shortfalls import sum_shortfalls
 from ciranda.modules.notifications.alerts import send_mail
 from ciranda.modules.registration.service import withdraw_pending_registration
 from ciranda.modules.users.errors import AccountNotClosableError
@@ -32,6 +34,7 @@ def list_blockers(user: User) -> list[ClosureBlocker]:
     amounts_by_code = {
         "balance_left": sum(account.available_cents for account in accounts),
         "funds_held": sum(account.held_cents for account in accounts),
+        "card_shortfall": sum_shortfalls(user.id),
     }
     return [ClosureBlocker(code, {"amount_cents": cents}) for code, cents in amounts_by_code.items() if cents > 0]
 
@@ -58,3 +61,4 @@ def close_account(user_id: UUID, pin: str) -> None:
 
 def cancel_services(user: User) -> None:
     withdraw_pending_registration(user.id)
+    cancel_cards(user.id)

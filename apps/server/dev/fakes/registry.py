@@ -6,6 +6,7 @@ from ciranda.clock import Clock
 from ciranda.context import get_partners
 from ciranda.partners.registry import Partners
 from dev.fakes.bill_service import FakeBillService
+from dev.fakes.card_issuer import FakeCardIssuer
 from dev.fakes.cash_network import FakeCashNetwork
 from dev.fakes.mail import FakeMailer
 from dev.fakes.pix.provider import FakePixProvider
@@ -17,6 +18,7 @@ from dev.fakes.store import FakeStore
 class FakePartners(Partners):
     """Narrows each partner to its fake, whose extra methods the simulator and the tests use."""
 
+    card_issuer: FakeCardIssuer
     sms: FakeSmsGateway
     mail: FakeMailer
     pix: FakePixProvider
@@ -26,6 +28,7 @@ class FakePartners(Partners):
 
 def create_fake_partners(store: FakeStore, clock: Clock) -> FakePartners:
     return FakePartners(
+        card_issuer=FakeCardIssuer(store, clock),
         sms=FakeSmsGateway(store, clock),
         mail=FakeMailer(store, clock),
         pix=FakePixProvider(store, clock),

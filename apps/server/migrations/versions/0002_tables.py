@@ -474,6 +474,38 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_registrations_user_id"), "registrations", ["user_id"], unique=False)
     op.create_table(
+        "cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("virtual", "physical", name="cardkind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested", "shipped", "active", "frozen", "cancelled", name="cardstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column("monthly_limit_cents", sa.BigInteger(), nullable=True),
+        sa.Column("issuer_reference", sa.Text(), nullable=True),
+        sa.Column("last4", sa.Text(), nullable=True),
+        sa.Column("needs_issuer_sync", sa.Boolean(), nullable=False),
+        sa.Column("delivery_address", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("tracking_code", sa.Text(), nullable=True),
+        sa.Column("shipped_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("activated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_cards_account_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_cards_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cards")),
+        sa.UniqueConstraint("issuer_reference", name=op.f("uq_cards_issuer_reference")),
+    )
+    op.create_index(op.f("ix_cards_owner_id"), "cards", ["owner_id"], unique=False)
+    op.create_index("ix_cards_unsynced", "cards", ["id"], unique=False, postgresql_where=sa.text("needs_issuer_sync"))
+    op.create_table(
         "ledger_transfers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -680,6 +712,77 @@ def upgrade() -> None:
         ["bill_id"],
         unique=True,
         postgresql_where=sa.text("status <> 'failed'"),
+    )
+    op.create_table(
+        "card_purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("card_id", sa.Uuid(), nullable=False),
+        sa.Column("issuer_purchase_id", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "authorized",
+                "declined",
+                "settled",
+                "reversed",
+                "expired",
+                "unannounced",
+                name="purchasestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "decline_reason",
+            sa.Enum(
+                "card_frozen",
+                "card_inactive",
+                "user_blocked",
+                "limit_exceeded",
+                "insufficient_funds",
+                "already_reversed",
+                name="declinereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("merchant_name", sa.Text(), nullable=False),
+        sa.Column("merchant_category_code", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("iof_cents", sa.BigInteger(), nullable=False),
+        sa.Column("iof_rate", sa.Numeric(), nullable=True),
+        sa.Column("original_currency", sa.Text(), nullable=True),
+        sa.Column("original_amount", sa.Numeric(), nullable=True),
+        sa.Column("refunded_cents", sa.BigInteger(), nullable=False),
+        sa.Column("shortfall_cents", sa.BigInteger(), nullable=False),
+        sa.Column("transfer_id", sa.Uuid(), nullable=True),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("shortfall_cents >= 0", name=op.f("ck_card_purchases_nonnegative_shortfall")),
+        sa.ForeignKeyConstraint(["card_id"], ["cards.id"], name=op.f("fk_card_purchases_card_id")),
+        sa.ForeignKeyConstraint(["transaction_id"], ["transactions.id"], name=op.f("fk_card_purchases_transaction_id")),
+        sa.ForeignKeyConstraint(["transfer_id"], ["ledger_transfers.id"], name=op.f("fk_card_purchases_transfer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_card_purchases")),
+        sa.UniqueConstraint("card_id", "issuer_purchase_id", name=op.f("uq_card_purchases_card_id_issuer_purchase_id")),
+    )
+    op.create_index(
+        "ix_card_purchases_authorized",
+        "card_purchases",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'authorized'"),
+    )
+    op.create_index(
+        op.f("ix_card_purchases_card_id_created_at_id"), "card_purchases", ["card_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_card_purchases_shortfall",
+        "card_purchases",
+        ["card_id"],
+        unique=False,
+        postgresql_where=sa.text("shortfall_cents > 0"),
     )
     op.create_table(
         "chat_threads",
@@ -898,6 +1001,26 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "card_purchase_transfers",
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("transfer_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["card_purchases.id"], name=op.f("fk_card_purchase_transfers_purchase_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transfer_id"], ["ledger_transfers.id"], name=op.f("fk_card_purchase_transfers_transfer_id")
+        ),
+        sa.PrimaryKeyConstraint("purchase_id", "transfer_id", name=op.f("pk_card_purchase_transfers")),
+    )
+    op.create_table(
+        "card_refunds",
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("issuer_refund_id", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["purchase_id"], ["card_purchases.id"], name=op.f("fk_card_refunds_purchase_id")),
+        sa.PrimaryKeyConstraint("purchase_id", "issuer_refund_id", name=op.f("pk_card_refunds")),
+    )
+    op.create_table(
         "chat_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -988,6 +1111,8 @@ def downgrade() -> None:
     )
     op.drop_table("withdrawal_confirmation_attempts")
     op.drop_table("chat_messages")
+    op.drop_table("card_refunds")
+    op.drop_table("card_purchase_transfers")
     op.drop_index(op.f("ix_withdrawal_codes_user_id_created_at_id"), table_name="withdrawal_codes")
     op.drop_index(
         op.f("ix_withdrawal_codes_expires_at"),
@@ -1037,6 +1162,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_chat_threads_status_last_message_at_id"), table_name="chat_threads")
     op.drop_table("chat_threads")
     op.drop_index(
+        "ix_card_purchases_shortfall", table_name="card_purchases", postgresql_where=sa.text("shortfall_cents > 0")
+    )
+    op.drop_index(op.f("ix_card_purchases_card_id_created_at_id"), table_name="card_purchases")
+    op.drop_index(
+        "ix_card_purchases_authorized", table_name="card_purchases", postgresql_where=sa.text("status = 'authorized'")
+    )
+    op.drop_table("card_purchases")
+    op.drop_index(
         op.f("ix_bill_payments_bill_id"), table_name="bill_payments", postgresql_where=sa.text("status <> 'failed'")
     )
     op.drop_table("bill_payments")
@@ -1066,6 +1199,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_ledger_transfers_destination_account_id"), table_name="ledger_transfers")
     op.drop_table("ledger_transfers")
+    op.drop_index("ix_cards_unsynced", table_name="cards", postgresql_where=sa.text("needs_issuer_sync"))
+    op.drop_index(op.f("ix_cards_owner_id"), table_name="cards")
+    op.drop_table("cards")
     op.drop_index(op.f("ix_registrations_user_id"), table_name="registrations")
     op.drop_index(
         op.f("ix_registrations_created_at"), table_name="registrations", postgresql_where=sa.text("status = 'pending'")

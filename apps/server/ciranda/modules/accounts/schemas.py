@@ -1,9 +1,13 @@
 from datetime import date, datetime
-from typing import Literal
+from typing import Literal, Self
 from uuid import UUID
 
-from ciranda.api.schemas import ResponseModel
+from pydantic import Field, model_validator
+
+from ciranda.api.schemas import AmountCents, RequestModel, ResponseModel
 from ciranda.ledger.models import AccountKind, TransactionType
+from ciranda.modules.accounts.sub_accounts import SubAccountFields
+from ciranda.modules.cards.schemas import HolderName
 
 UserAccountKind = Literal[
     AccountKind.MAIN, AccountKind.SALARY, AccountKind.PERSONAL, AccountKind.GOAL, AccountKind.FAMILY
@@ -32,3 +36,30 @@ class HoldTotalResponse(ResponseModel):
 class AccountListResponse(ResponseModel):
     items: list[AccountResponse]
     holds: list[HoldTotalResponse]
+
+
+class SubAccountRequest(RequestModel):
+    name: str = Field(min_length=1, max_length=40)
+    kind: Literal[AccountKind.PERSONAL, AccountKind.GOAL, AccountKind.FAMILY]
+    goal_cents: AmountCents | None = None
+    goal_date: date | None = None
+
+    @model_validator(mode="after")
+    def require_amount_with_date(self) -> Self:
+        if self.goal_date is not None and self.goal_cents is None:
+            raise ValueError("goalDate requires goalCents")
+        return self
+
+    def build_fields(self) -> SubAccountFields:
+        return SubAccountFields(self.name, self.kind, self.goal_cents, self.goal_date)
+
+
+class NewSubAccountRequest(SubAccountRequest):
+    # Creates a linked virtual card that carries this name.
+    card_holder_name: HolderName | None = None
+
+
+class MovementRequest(RequestModel):
+    source_account_id: UUID
+    destination_account_id: UUID
+    amount_cents: AmountCents
