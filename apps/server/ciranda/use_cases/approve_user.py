@@ -7,6 +7,7 @@ from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.notifications.alerts import send_notification_by_mail
 from ciranda.modules.notifications.models import SubjectType
 from ciranda.modules.notifications.service import notify_user
+from ciranda.modules.pix.onboarding import open_pix_services
 from ciranda.modules.registration.errors import CpfInUseError
 from ciranda.modules.registration.models import Registration, ReviewStatus
 from ciranda.modules.registration.reviews import get_review, record_decision
@@ -25,6 +26,7 @@ def approve_registration(registration_id: UUID, detach_phone: bool = False) -> U
     user.status = UserStatus.APPROVED
     send_notification_by_mail(notify_user(user.id, "registration_approved", SubjectType.PROFILE))
     publish_refetch(user.id, Topic.ME, Topic.ACCOUNTS, Topic.PIX)
+    open_pix_services(user)
     return user
 
 

@@ -1,10 +1,12 @@
 """Gives a phone number to a user, on an operator's decision."""
 
 from ciranda.database import acquire_named_lock, db
+from ciranda.formats.pix_key import PixKeyType
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.notifications.alerts import send_notification_by_mail
 from ciranda.modules.notifications.models import SubjectType
 from ciranda.modules.notifications.service import notify_user
+from ciranda.modules.pix.keys import remove_keys
 from ciranda.modules.registration.errors import PhoneInUseError
 from ciranda.modules.users.models import User
 from ciranda.modules.users.service import find_user_by_phone, lock_user
@@ -31,4 +33,5 @@ def release_phone(user: User) -> None:
     user.is_phone_attached = False
     # The unique index on attached numbers is checked row by row, so the release is written first.
     db.session.flush()
+    remove_keys(user.id, PixKeyType.PHONE)
     publish_refetch(user.id, Topic.ME)

@@ -7,6 +7,7 @@ from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.notifications.alerts import send_notification_by_mail
 from ciranda.modules.notifications.models import SubjectType
 from ciranda.modules.notifications.service import notify_user
+from ciranda.modules.pix.charge_cancellation import cancel_open_charges
 from ciranda.modules.users.errors import UserStatusChangedError
 from ciranda.modules.users.models import User, UserStatus
 from ciranda.modules.users.service import lock_user
@@ -20,6 +21,7 @@ def block_user(user_id: UUID, reason: str) -> User:
     send_notification_by_mail(notify_user(user.id, "account_blocked", SubjectType.PROFILE, reason=reason))
     db.session.commit()
 
+    cancel_open_charges(user.id)
     cancel_active_codes(user.id)
     return user
 

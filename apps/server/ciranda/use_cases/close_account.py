@@ -11,6 +11,7 @@ from ciranda.modules.auth.device_sessions import revoke_all_device_sessions
 from ciranda.modules.cards.service import cancel_cards
 from ciranda.modules.cards.shortfalls import sum_shortfalls
 from ciranda.modules.notifications.alerts import send_mail
+from ciranda.modules.pix.keys import remove_keys
 from ciranda.modules.registration.service import withdraw_pending_registration
 from ciranda.modules.users.errors import AccountNotClosableError
 from ciranda.modules.users.models import User, UserStatus
@@ -62,3 +63,4 @@ def close_account(user_id: UUID, pin: str) -> None:
 def cancel_services(user: User) -> None:
     withdraw_pending_registration(user.id)
     cancel_cards(user.id)
+    remove_keys(user.id)

@@ -5,7 +5,7 @@ from ciranda.formats.pix_key import PixKeyType
 from ciranda.modules.pix import charges, keys
 from ciranda.modules.pix.onboarding import open_pix_services
 from ciranda.modules.pix.receiving import confirm_announced_payment
-from dev.fakes.pix.network import settle_pix
+from dev.fakes.pix.network import find_reusable_code, settle_pix
 from tests.support.users import create_approved_user, list_transactions
 
 
@@ -28,8 +28,7 @@ def get_default_key(user):
 
 
 def get_reusable_code(user):
-    key = get_default_key(user)
-    return keys.build_reusable_code(user, key.value, key.txid)
+    return find_reusable_code(user)
 
 
 def create_charge(user, amount_cents=None, description=None):

@@ -7,9 +7,11 @@ from flask import current_app
 from ciranda.context import get_current_time
 from ciranda.formats.br_code import build_dynamic_br_code, format_amount, is_br_code, parse_br_code
 from ciranda.formats.pix_key import parse_pix_key
+from ciranda.modules.pix import keys
 from ciranda.modules.pix.identifiers import generate_end_to_end_id
 from ciranda.modules.pix.key_synchronization import CALLBACK_PATH
 from ciranda.modules.pix.salary import get_salary_account
+from ciranda.modules.users.models import User
 from ciranda.partners.errors import PartnerRejectedError
 from ciranda.partners.pix.contract import ChargeRequest, PixStatus, ReceivedPix
 from dev.fakes.partner_calls import post_as_partner
@@ -18,6 +20,12 @@ from dev.fakes.registry import get_fake_partners
 
 EMPLOYER_NAME = "Confecções Sabiá Ltda"
 EMPLOYER_TAX_ID = "11222333000181"
+
+
+def find_reusable_code(user: User) -> str | None:
+    """Return the code that the user's Receive screen shows."""
+    key = keys.choose_default_key(keys.list_keys(user.id))
+    return keys.build_reusable_code(user, key.value, key.txid) if key and key.value else None
 
 
 def pay_pix(
