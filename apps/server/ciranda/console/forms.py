@@ -1,7 +1,6 @@
 """The base form and the fields that several console pages share."""
 
 import re
-from collections.abc import Sequence
 from typing import Any
 
 from flask_wtf import FlaskForm
@@ -49,7 +48,7 @@ class MoneyField(Field):
     widget = TextInput()
     data: int | None
 
-    def __init__(self, label: str = "Valor (R$)", validators: Sequence[Any] = (), **kwargs: Any) -> None:
+    def __init__(self, label: str = "Valor (R$)", validators: list[Any] | None = None, **kwargs: Any) -> None:
         super().__init__(label, validators, render_kw={"inputmode": "decimal", "autocomplete": "off"}, **kwargs)
 
     def process_formdata(self, valuelist: list[str]) -> None:

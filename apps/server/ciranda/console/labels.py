@@ -6,6 +6,7 @@ from typing import Literal, NamedTuple
 from ciranda.console.models import AuditAction, OperatorRole
 from ciranda.ledger.models import AccountKind, TransactionStatus, TransactionType
 from ciranda.modules.chat.models import ChatSubject, ChatThreadStatus
+from ciranda.modules.registration.models import ReviewStatus
 from ciranda.modules.users.models import UserStatus
 
 Tone = Literal["neutral", "primary", "success", "warning", "danger"]
@@ -24,6 +25,12 @@ LABELS: dict[type[StrEnum], dict[str, Label]] = {
         "rejected": Label("Recusado", "danger"),
         "blocked": Label("Bloqueado", "danger"),
         "closed": Label("Encerrado"),
+    },
+    ReviewStatus: {
+        "pending": Label("Em análise", "warning"),
+        "approved": Label("Aprovado", "success"),
+        "rejected": Label("Recusado", "danger"),
+        "withdrawn": Label("Conta encerrada"),
     },
     AccountKind: {
         "main": Label("Conta principal"),

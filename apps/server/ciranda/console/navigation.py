@@ -2,14 +2,18 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from functools import partial
 from typing import Any
 
 from sqlalchemy import Select, func, select
 
 from ciranda.console.models import Operator, OperatorRole
+from ciranda.console.reviews import select_reviews
+from ciranda.console.suspense import select_suspense_credits
 from ciranda.database import db
 from ciranda.modules.cards.shortfalls import select_shortfalls
 from ciranda.modules.chat.agent_service import select_waiting_threads
+from ciranda.modules.registration.models import RecoveryRequest, Registration
 
 
 @dataclass(frozen=True)
@@ -29,11 +33,19 @@ class NavigationItem:
 NAVIGATION: dict[str, list[NavigationItem]] = {
     "Atendimento": [
         NavigationItem(
+            "Cadastros", "id-card", "console_registrations.list_registrations", partial(select_reviews, Registration)
+        ),
+        NavigationItem(
+            "Recuperações", "key-round", "console_recoveries.list_recoveries", partial(select_reviews, RecoveryRequest)
+        ),
+        NavigationItem(
             "Chat", "message-circle", "console_chat.list_threads", select_waiting_threads, OperatorRole.AGENT
         ),
+        NavigationItem("Clientes", "users", "console_users.list_users"),
     ],
     "Operações": [
         NavigationItem("A descoberto", "credit-card", "console_shortfalls.list_shortfalls", select_shortfalls),
+        NavigationItem("Conta transitória", "landmark", "console_suspense.list_credits", select_suspense_credits),
     ],
     "Administração": [
         NavigationItem("Auditoria", "scroll-text", "console_audit.list_entries"),

@@ -11,13 +11,16 @@ PAGE_SIZE = 25
 MAXIMUM_SEARCH_LENGTH = 100
 
 
+def get_page_request() -> PageRequest:
+    return PageRequest(request.args.get("cursor"), PAGE_SIZE)
+
+
 def paginate(statement: Select[RowT], sort_columns: SortColumns, *, is_descending: bool = True) -> Page[RowT]:
-    page_request = PageRequest(request.args.get("cursor"), PAGE_SIZE)
-    return fetch_page(statement, sort_columns, page_request, is_descending=is_descending)
+    return fetch_page(statement, sort_columns, get_page_request(), is_descending=is_descending)
 
 
 def get_search_text() -> str:
-    return " ".join(request.args.get("q", "")[:MAXIMUM_SEARCH_LENGTH].split())
+    return " ".join(request.values.get("q", "").replace("\x00", "")[:MAXIMUM_SEARCH_LENGTH].split())
 
 
 def build_current_url(**changes: str | None) -> str:

@@ -7,6 +7,7 @@ from ciranda.console.labels import get_label, get_tone
 from ciranda.console.navigation import count_waiting_items, list_navigation_items
 from ciranda.console.pagination import build_current_url
 from ciranda.console.sessions import load_operator, login_manager
+from ciranda.modules.transactions.receipt_codes import format_receipt_code
 from ciranda.settings import Settings
 
 
@@ -28,5 +29,6 @@ def init_console(app: Flask, settings: Settings) -> None:
 
     app.add_template_filter(get_label, "label")
     app.add_template_filter(get_tone, "tone")
+    app.add_template_filter(format_receipt_code, "receipt_code")
     for function in (build_current_url, count_waiting_items, list_navigation_items):
         app.add_template_global(function)

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, delete, func, select
 from ciranda.console.models import Operator, SignInAttempt
 from ciranda.console.operators import build_totp, find_operator, lock_operator, normalize_email
 from ciranda.context import get_current_time
-from ciranda.database import db
+from ciranda.database import acquire_named_lock, db
 from ciranda.errors import RateLimitError, UnauthenticatedError
 from ciranda.hashing import check_secret, compute_keyed_digest, hash_secret
 
@@ -34,8 +34,8 @@ def authenticate_operator(email: str, password: str, totp_code: str, ip_address:
 
 def record_attempt(email_digest: str, ip_address: str) -> None:
     """Commit the attempt before it is evaluated, so that parallel guesses cannot exceed the limits."""
-    for lock_name in (email_digest, ip_address):
-        db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(f"console:{lock_name}", 0))))
+    acquire_named_lock(f"console_email:{email_digest}")
+    acquire_named_lock(f"console_ip_address:{ip_address}")
 
     if count_recent_attempts(SignInAttempt.email_digest == email_digest) >= MAXIMUM_ATTEMPTS_PER_EMAIL:
         raise RateLimitError(f"email reached {MAXIMUM_ATTEMPTS_PER_EMAIL} sign-in attempts")

@@ -79,3 +79,5 @@ class ChatMessage(Entity):
     # The agent's first name, which is all that the user learns about the operator.
     agent_name: Mapped[str | None]
     text: Mapped[str]
+
+    thread: Mapped[ChatThread] = relationship()

@@ -8,12 +8,12 @@ from ciranda.api.schemas import PageQuery
 from ciranda.modules.chat import service
 from ciranda.modules.chat.schemas import (
     ChatMessagePage,
-    ChatMessageResponse,
     ChatThreadPage,
     ChatThreadResponse,
     ChatUnreadResponse,
     MarkChatThreadReadRequest,
     SendChatMessageRequest,
+    SendChatMessageResponse,
 )
 
 blueprint = Blueprint("chat", __name__, url_prefix="/chat")
@@ -21,11 +21,12 @@ blueprint = Blueprint("chat", __name__, url_prefix="/chat")
 
 @blueprint.post("")
 @endpoint()
-def send_chat_message(json: SendChatMessageRequest) -> ChatMessageResponse:
+def send_chat_message(json: SendChatMessageRequest) -> SendChatMessageResponse:
     user_message = service.UserMessage(
         json.thread_id, json.client_message_id, json.text, json.subject, json.transaction_id
     )
-    return ChatMessageResponse.model_validate(service.send_message(get_current_user().id, user_message))
+    message = service.send_message(get_current_user().id, user_message)
+    return SendChatMessageResponse.model_validate({"message": message, "thread": message.thread})
 
 
 @blueprint.get("/unread")

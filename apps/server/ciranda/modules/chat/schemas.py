@@ -40,6 +40,7 @@ class ChatThreadResponse(ResponseModel):
     status: ChatThreadStatus
     transaction_id: UUID | None
     unread_count: int
+    last_sequence_number: int
     last_message_at: datetime
     last_message_sender: ChatSender
     last_message_text: str
@@ -47,6 +48,11 @@ class ChatThreadResponse(ResponseModel):
 
 class ChatThreadPage(PageResponse[ChatThreadResponse]):
     pass
+
+
+class SendChatMessageResponse(ResponseModel):
+    message: ChatMessageResponse
+    thread: ChatThreadResponse
 
 
 class ChatUnreadResponse(ResponseModel):

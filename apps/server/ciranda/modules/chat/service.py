@@ -9,11 +9,13 @@ from sqlalchemy import func, select
 from ciranda.context import get_current_time
 from ciranda.database import db
 from ciranda.errors import NotFoundError
-from ciranda.ledger.models import Transaction, TransactionType
+from ciranda.ledger.models import TransactionType
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.chat.errors import InvalidAttachmentError, MessageRateLimitError, TooManyOpenThreadsError
 from ciranda.modules.chat.models import ChatMessage, ChatSender, ChatSubject, ChatThread, ChatThreadStatus
 from ciranda.modules.chat.threads import append_message, find_message, get_thread, lock_thread, select_messages
+from ciranda.modules.notifications.inbox import mark_subject_notifications_read
+from ciranda.modules.transactions.service import get_owned_transaction
 from ciranda.modules.users.service import lock_user
 from ciranda.pagination import Page, PageRequest, fetch_page
 
@@ -70,10 +72,7 @@ def build_thread(user_id: UUID, first_message: UserMessage) -> ChatThread:
 
 
 def check_attachment(user_id: UUID, subject: ChatSubject, transaction_id: UUID | None) -> None:
-    transaction = None if transaction_id is None else db.session.get(Transaction, transaction_id)
-    if transaction_id is not None and (transaction is None or transaction.owner_id != user_id):
-        raise NotFoundError(f"user_id={user_id} has no transaction_id={transaction_id}")
-
+    transaction = None if transaction_id is None else get_owned_transaction(user_id, transaction_id)
     is_withdrawal = transaction is not None and transaction.type is TransactionType.WITHDRAWAL
     if subject is ChatSubject.CASH_NOT_DISPENSED and not is_withdrawal:
         raise InvalidAttachmentError(f"subject={subject} requires a withdrawal, got transaction_id={transaction_id}")
@@ -129,4 +128,5 @@ def mark_thread_read(user_id: UUID, thread_id: UUID, sequence_number: int) -> No
     ).one()
     if later_reply_count < thread.unread_count:
         thread.unread_count = later_reply_count
+        mark_subject_notifications_read(user_id, thread.id)
         publish_refetch(user_id, Topic.CHAT)

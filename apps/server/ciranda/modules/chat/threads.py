@@ -40,10 +40,8 @@ def append_message(thread: ChatThread, message: ChatMessage) -> None:
     thread.last_message_sender = message.sender
     thread.last_message_text = message.text
     thread.waiting_since = (thread.waiting_since or current_time) if message.sender is ChatSender.USER else None
-    db.session.add(thread)
-    db.session.flush()
 
-    message.thread_id = thread.id
+    message.thread = thread
     message.sequence_number = thread.last_sequence_number
     db.session.add(message)
     db.session.flush()

@@ -33,6 +33,12 @@ def mark_notification_read(user_id: UUID, notification_id: UUID) -> None:
     publish_refetch(user_id, Topic.NOTIFICATIONS)
 
 
+def mark_subject_notifications_read(user_id: UUID, subject_id: UUID) -> None:
+    statement = update(Notification).where(match_unread(user_id), Notification.subject_id == subject_id)
+    db.session.execute(statement.values(read_at=get_current_time()))
+    publish_refetch(user_id, Topic.NOTIFICATIONS)
+
+
 def mark_all_notifications_read(user_id: UUID) -> None:
     db.session.execute(update(Notification).where(match_unread(user_id)).values(read_at=get_current_time()))
     publish_refetch(user_id, Topic.NOTIFICATIONS)

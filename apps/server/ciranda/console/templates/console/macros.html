@@ -45,6 +45,15 @@
   </div>
 {%- endmacro %}
 
+{% macro user_link(user, text=none) -%}
+  <a href="{{ url_for('console_users.show_user', user_id=user.id) }}">{{ text or user.name }}</a>
+{%- endmacro %}
+
+{% macro address(value) -%}
+  {{ [value.street, value.number, value.complement]|select|join(", ") }}
+  <p class="caption">{{ value.neighborhood }} · {{ value.city }}, {{ value.state }} · <span class="nowrap">{{ value.postal_code[:5] }}-{{ value.postal_code[5:] }}</span></p>
+{%- endmacro %}
+
 {# `status` is an enum member listed in console/labels.py. #}
 {% macro status_badge(status) -%}
   {{ ui.badge(status|label, status|tone) }}
@@ -67,9 +76,10 @@
   </nav>
 {%- endmacro %}
 
-{# Submits the query parameter `q`. #}
-{% macro search(placeholder, value) -%}
-  <form class="search" role="search">
+{# Submits the parameter `q`: in the query string, or in the body of a POST to `post_url`. #}
+{% macro search(placeholder, value, post_url=none) -%}
+  <form class="search" role="search" {% if post_url %}method="post" action="{{ post_url }}"{% endif %}>
+    {% if post_url %}{{ csrf_input() }}{% endif %}
     <label>
       {{ ui.icon("search") }}
       <input type="search" name="q" value="{{ value }}" maxlength="100" placeholder="{{ placeholder }}" aria-label="{{ placeholder }}">

@@ -10,6 +10,7 @@
     {{ ui.detail("Celular", user.phone|phone) }}
     {{ ui.detail("CPF", user.cpf|masked_cpf) }}
   </dl>
+  {% if current_user.role == "administrator" %}{{ console.user_link(user, "Ver contas e extrato") }}{% endif %}
 </section>
 
 {% if transaction %}
@@ -23,7 +24,7 @@
       {{ ui.detail("De" if transaction.direction == "in" else "Para", transaction.counterparty) }}
       {{ ui.detail("Quando", transaction.created_at|datetime) }}
       {% if transaction.note %}{{ ui.detail("Descrição", transaction.note) }}{% endif %}
-      {{ ui.detail("Comprovante", transaction.receipt_code|batch(4)|map("join")|join("-")) }}
+      {{ ui.detail("Comprovante", transaction.receipt_code|receipt_code) }}
       {% if transaction.external_ref %}{{ ui.detail("Referência", transaction.external_ref) }}{% endif %}
     </dl>
   </section>
