@@ -8,6 +8,7 @@ from ciranda.ledger.models import AccountKind, TransactionStatus, TransactionTyp
 from ciranda.modules.chat.models import ChatSubject, ChatThreadStatus
 from ciranda.modules.registration.models import ReviewStatus
 from ciranda.modules.users.models import UserStatus
+from ciranda.modules.withdrawals.models import DisputeStatus
 
 Tone = Literal["neutral", "primary", "success", "warning", "danger"]
 
@@ -76,6 +77,11 @@ LABELS: dict[type[StrEnum], dict[str, Label]] = {
         "peer_support": Label("Apoio"),
         "security": Label("Senha e segurança"),
         "other": Label("Outro assunto"),
+    },
+    DisputeStatus: {
+        "open": Label("Com a rede de saque", "warning"),
+        "refunded": Label("Valor devolvido", "success"),
+        "rejected": Label("Negada pela rede", "danger"),
     },
     AuditAction: {
         "operator_created": Label("Operador criado"),

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 from wtforms import HiddenField, TextAreaField, validators
 
-from ciranda.console.audit import record_audit_entry
+from ciranda.console.audit import find_latest_audit_entry, record_audit_entry
 from ciranda.console.blueprints import create_console_blueprint
 from ciranda.console.forms import ConsoleForm
 from ciranda.console.labels import get_label
@@ -17,10 +17,13 @@ from ciranda.console.models import AuditAction, OperatorRole
 from ciranda.console.pagination import paginate
 from ciranda.console.sessions import get_current_operator
 from ciranda.database import db
+from ciranda.errors import NotFoundError
 from ciranda.modules.chat import agent_service
 from ciranda.modules.chat.models import MAXIMUM_MESSAGE_LENGTH, ChatMessage, ChatThread, ChatThreadStatus
 from ciranda.modules.chat.threads import get_thread, select_messages
+from ciranda.modules.withdrawals import disputes
 from ciranda.pagination import Page
+from ciranda.translations import format_money
 
 blueprint = create_console_blueprint("chat", OperatorRole.AGENT)
 
@@ -68,6 +71,7 @@ def show_thread(thread_id: UUID) -> ResponseReturnValue:
         "console/chat/thread.html",
         thread=thread,
         form=form,
+        dispute=disputes.find_dispute(thread.transaction_id) if thread.transaction_id else None,
         page=paginate(select_messages(thread.id), [ChatMessage.sequence_number]),
     )
 
@@ -80,3 +84,21 @@ def resolve_thread(thread_id: UUID) -> ResponseReturnValue:
     db.session.commit()
     flash(f"Conversa com {thread.user.name} resolvida.", "success")
     return redirect(url_for(".list_threads"))
+
+
+@blueprint.post("/<uuid:thread_id>/dispute")
+def open_cash_dispute(thread_id: UUID) -> ResponseReturnValue:
+    thread = get_thread(thread_id)
+    if thread.transaction is None:
+        raise NotFoundError(f"thread_id={thread.id} has no attached transaction")
+
+    # `open_dispute` locks the withdrawal and returns an existing dispute, so of two agents only the first is audited.
+    dispute = disputes.open_dispute(thread.transaction.id)
+    if find_latest_audit_entry(dispute.id, AuditAction.CASH_DISPUTE_OPENED) is None:
+        summary = f"{thread.user.name}: saque de {format_money(thread.transaction.amount_cents)}"
+        record_audit_entry(AuditAction.CASH_DISPUTE_OPENED, dispute.id, summary)
+        flash("Contestação aberta. O cliente acompanha pelo comprovante.", "success")
+    else:
+        flash("Outra pessoa da equipe já contestou este saque.", "warning")
+    db.session.commit()
+    return redirect(url_for(".show_thread", thread_id=thread.id))

@@ -26,6 +26,12 @@
       {% if transaction.note %}{{ ui.detail("Descrição", transaction.note) }}{% endif %}
       {{ ui.detail("Comprovante", transaction.receipt_code|receipt_code) }}
       {% if transaction.external_ref %}{{ ui.detail("Referência", transaction.external_ref) }}{% endif %}
+      {% if dispute %}{{ ui.detail("Contestação", console.status_badge(dispute.status)) }}{% endif %}
     </dl>
+    {% if transaction.type == "withdrawal" and transaction.status == "completed" and not dispute %}
+      {% call console.form(url_for(".open_cash_dispute", thread_id=thread.id)) %}
+        <button class="button button-secondary">{{ ui.icon("scale") }}Contestar saque</button>
+      {% endcall %}
+    {% endif %}
   </section>
 {% endif %}
