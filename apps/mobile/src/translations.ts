@@ -1,5 +1,9 @@
 import auth from '@/features/auth/locales';
+import home from '@/features/home/locales';
+import notifications from '@/features/notifications/locales';
+import receipt from '@/features/receipt/locales';
 import shell from '@/features/shell/locales';
+import statement from '@/features/statement/locales';
 import accountNames from '@/shared/accounts/locales';
 import address from '@/shared/address/locales';
 import ui from '@/shared/components/ui/locales';
@@ -7,6 +11,7 @@ import common from '@/shared/i18n/locales';
 import payment from '@/shared/payment/locales';
 import pin from '@/shared/pin/locales';
 import session from '@/shared/session/locales';
+import transactions from '@/shared/transactions/locales';
 
 /** Every i18next namespace, by name. */
 export const translations = {
@@ -14,10 +19,15 @@ export const translations = {
   address,
   auth,
   common,
+  home,
+  notifications,
   payment,
   pin,
+  receipt,
   session,
   shell,
+  statement,
+  transactions,
   ui,
 };
 

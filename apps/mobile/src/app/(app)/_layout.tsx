@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { NotificationToasts } from '@/features/notifications/components/notification-toasts';
 import { SessionGate } from '@/features/shell/components/session-gate';
 import { PaymentResolver } from '@/shared/payment';
 
@@ -10,6 +11,7 @@ export default function SignedInLayout() {
   return (
     <SessionGate>
       <Stack screenOptions={{ headerShown: false }} />
+      <NotificationToasts />
       <PaymentResolver />
     </SessionGate>
   );

@@ -49,3 +49,7 @@ export function parseNumericDate(text: string): string | null {
 export function isToday(input: DateInput): boolean {
   return countDaysBetween(input, Date.now()) === 0;
 }
+
+export function getToday(): string {
+  return toCalendarDate(Date.now());
+}

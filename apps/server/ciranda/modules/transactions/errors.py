@@ -7,3 +7,7 @@ class InvalidPeriodError(CodedError):
 
 class ExportTooLargeError(CodedError):
     code = "statement_export_too_large"
+
+
+class EmailMissingError(CodedError):
+    code = "statement_email_missing"

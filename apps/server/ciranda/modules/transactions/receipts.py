@@ -7,10 +7,12 @@ from uuid import UUID
 from sqlalchemy import select
 
 from ciranda.database import db
+from ciranda.errors import NotFoundError
 from ciranda.formats.tax_id import mask_tax_id
 from ciranda.institution import INSTITUTION_NAME
 from ciranda.ledger.models import Account, Direction, Transaction, TransactionStatus, TransactionType, TransferStatus
 from ciranda.ledger.reversals import sum_refunds
+from ciranda.modules.pix.refunds import get_refund_terms
 from ciranda.modules.transactions.receipt_codes import (
     build_verification_url,
     format_receipt_code,
@@ -18,6 +20,8 @@ from ciranda.modules.transactions.receipt_codes import (
 )
 from ciranda.modules.transactions.service import get_owned_transaction
 from ciranda.modules.users.models import User
+from ciranda.modules.withdrawals.disputes import find_dispute
+from ciranda.modules.withdrawals.models import DisputeStatus
 
 
 @dataclass(frozen=True)
@@ -35,6 +39,8 @@ class Receipt:
     payee: Party
     resolved_at: datetime | None
     refunded_cents: int
+    is_refundable: bool
+    dispute_status: DisputeStatus | None
     verification_code: str
     verification_url: str
 
@@ -53,6 +59,7 @@ class PublicReceipt:
 def get_receipt(user_id: UUID, transaction_id: UUID) -> Receipt:
     transaction = get_owned_transaction(user_id, transaction_id)
     payer, payee = get_parties(transaction)
+    dispute = find_dispute(transaction.id) if transaction.type is TransactionType.WITHDRAWAL else None
     return Receipt(
         transaction=transaction,
         account=db.session.get_one(Account, transaction.account_id),
@@ -60,9 +67,21 @@ def get_receipt(user_id: UUID, transaction_id: UUID) -> Receipt:
         payee=payee,
         resolved_at=transaction.transfer.resolved_at,
         refunded_cents=sum_refunds(transaction.transfer_id, TransferStatus.COMPLETED),
+        is_refundable=is_refundable(transaction),
+        dispute_status=dispute.status if dispute else None,
         verification_code=format_receipt_code(transaction.receipt_code),
         verification_url=build_verification_url(transaction.receipt_code),
     )
+
+
+def is_refundable(transaction: Transaction) -> bool:
+    if transaction.type is not TransactionType.PIX_IN:
+        return False
+    try:
+        terms = get_refund_terms(transaction.owner_id, transaction.id)
+    except NotFoundError:
+        return False
+    return terms.refundable_cents > 0 and not terms.is_period_ended
 
 
 def find_public_receipt(code_text: str) -> PublicReceipt | None:

@@ -4,8 +4,10 @@ from flask import Blueprint
 
 from ciranda.api.authentication import get_current_user
 from ciranda.api.endpoint import endpoint
+from ciranda.api.idempotency import get_idempotent_request
 from ciranda.api.language import get_request_language
-from ciranda.modules.transactions import export, receipts, service, summary
+from ciranda.modules.payments.service import create_resource_once
+from ciranda.modules.transactions import export, mailing, receipts, service, summary
 from ciranda.modules.transactions.schemas import (
     ReceiptResponse,
     StatementExportResponse,
@@ -14,6 +16,7 @@ from ciranda.modules.transactions.schemas import (
     TransactionListQuery,
     TransactionPage,
 )
+from ciranda.modules.users.models import User
 
 blueprint = Blueprint("transactions", __name__)
 
@@ -40,6 +43,18 @@ def export_statement(query: StatementQuery) -> StatementExportResponse:
     """Export a period as CSV. The period is the last 30 days by default."""
     result = export.export_statement(get_current_user().id, query.statement_filter, get_request_language())
     return StatementExportResponse.model_validate(result)
+
+
+@blueprint.post("/transactions/export/email")
+@endpoint(is_idempotent=True)
+def email_statement(json: StatementQuery) -> None:
+    """Send the export to the user's verified email address."""
+
+    def queue_statement(user: User) -> UUID:
+        mailing.email_statement(user, json.statement_filter)
+        return user.id
+
+    create_resource_once(get_idempotent_request(), queue_statement)
 
 
 @blueprint.get("/transactions/<uuid:transaction_id>/receipt")

@@ -9,6 +9,7 @@ from ciranda.ledger.models import Direction, TransactionStatus, TransactionType
 from ciranda.modules.accounts.schemas import UserAccountKind
 from ciranda.modules.transactions.filters import StatementFilter
 from ciranda.modules.transactions.summary import Interval
+from ciranda.modules.withdrawals.models import DisputeStatus
 
 StatementDate = Annotated[date, Field(ge=date(2000, 1, 1), le=date(2999, 12, 31))]
 
@@ -106,5 +107,8 @@ class ReceiptResponse(ResponseModel):
     payee: ReceiptPartyResponse
     resolved_at: datetime | None
     refunded_cents: int
+    # Whether the user can still return some of this Pix.
+    is_refundable: bool
+    dispute_status: DisputeStatus | None
     verification_code: str
     verification_url: str

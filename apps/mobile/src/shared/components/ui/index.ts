@@ -10,6 +10,7 @@ export * from './card';
 export * from './carousel';
 export * from './chip';
 export * from './confirmation-sheet';
+export * from './day-heading';
 export * from './detail-row';
 export * from './empty-state';
 export * from './error-state';

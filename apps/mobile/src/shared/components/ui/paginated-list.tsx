@@ -19,14 +19,17 @@ interface PaginatedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemTy
   renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
   header?: ReactElement;
   empty: ReactElement;
+  /** Shown below the last item of the last page. */
+  end?: ReactNode;
   skeleton?: ReactNode;
   /** Replaces the refetch of `query` on pull to refresh. */
   onRefresh?: () => Promise<unknown>;
 }
 
-function NextPageStatus<Item>({ query }: { query: PageQuery<Item> }) {
+function NextPageStatus<Item>({ query, end }: { query: PageQuery<Item>; end: ReactNode }) {
   const { t } = useTranslation('ui');
   if (query.isFetchingNextPage) return <ListSkeleton rowCount={2} />;
+  if (!query.hasNextPage) return query.items?.length ? end : null;
   if (!query.isFetchNextPageError) return null;
   return <Button label={t('retry')} variant="text" onPress={query.loadMore} />;
 }
@@ -37,6 +40,7 @@ export function PaginatedList<Item extends { id: string | number }>({
   renderItem,
   header,
   empty,
+  end,
   skeleton,
   onRefresh,
   ...listProps
@@ -52,7 +56,7 @@ export function PaginatedList<Item extends { id: string | number }>({
       renderItem={({ item, index }) => renderItem(item, items[index - 1])}
       ListHeaderComponent={header}
       ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
-      ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponent={<NextPageStatus query={query} end={end} />}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}

@@ -1,0 +1,40 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { showToast } from '@/shared/components/ui';
+import { useAmountMask } from '@/shared/lib/hide-balance';
+import { useNotificationSummary } from '@/shared/notifications';
+import { useSessionStore } from '@/shared/session';
+
+import type { Notification } from '../api/queries';
+import { getSubjectRoute } from '../lib/subjects';
+import { useOpenNotification } from '../lib/use-open-notification';
+
+/** Shows a toast for each notification that arrives while the app is open. */
+export function NotificationToasts() {
+  const { data: summary, isFetchedAfterMount } = useNotificationSummary();
+  const openNotification = useOpenNotification();
+  const maskAmounts = useAmountMask();
+  const pathname = usePathname();
+  const isAppLocked = useSessionStore((session) => session.isAppLocked);
+  // Undefined until the first reply, which holds only what arrived while the app was closed.
+  const latestId = useRef<string | null | undefined>(undefined);
+
+  const announceNotification = useEffectEvent((notification: Notification) => {
+    const isOnScreen = pathname === '/notifications' || pathname === getSubjectRoute(notification);
+    if (notification.isRead || isOnScreen || isAppLocked) return;
+    showToast(maskAmounts(notification.title), {
+      description: maskAmounts(notification.body),
+      onPress: () => openNotification(notification),
+    });
+  });
+
+  useEffect(() => {
+    if (!summary || !isFetchedAfterMount) return;
+    const { latest } = summary;
+    if (latest && latestId.current !== undefined && latestId.current !== latest.id) announceNotification(latest);
+    latestId.current = latest?.id ?? null;
+  }, [summary, isFetchedAfterMount]);
+
+  return null;
+}

@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Barcode from 'lucide-react-native/icons/barcode';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Send from 'lucide-react-native/icons/send';
+import Store from 'lucide-react-native/icons/store';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Amount, Avatar, Badge, ListRow, type IconComponent } from '@/shared/components/ui';
+import { formatTime } from '@/shared/lib/dates';
+import { useDateFormat } from '@/shared/lib/use-date-format';
+
+import type { Transaction, TransactionType } from './queries';
+import { useCounterpartyName } from './use-counterparty-name';
+
+// A transfer between users has no icon: it shows the other person's initials.
+const TYPE_ICONS: Record<TransactionType, IconComponent | undefined> = {
+  pix_in: ArrowDownLeft,
+  pix_out: Send,
+  p2p_in: undefined,
+  p2p_out: undefined,
+  bill: Barcode,
+  withdrawal: Banknote,
+  card: CreditCard,
+  merchant: Store,
+  support_out: HeartHandshake,
+  support_in: HeartHandshake,
+  repayment: CalendarCheck,
+  internal: ArrowLeftRight,
+  salary_in: BriefcaseBusiness,
+  refund: Undo2,
+};
+
+const STATUS_TONES = { pending: 'warning', failed: 'danger', reversed: 'neutral' } as const;
+
+function TransactionAmount({ transaction }: { transaction: Transaction }) {
+  const { t } = useTranslation('transactions');
+  const { amountCents, direction, status, type } = transaction;
+  const isVoid = status === 'failed' || status === 'reversed';
+  const isReserved = status === 'pending' && (type === 'withdrawal' || type === 'card');
+  const directionColor = direction === 'in' ? 'success' : 'text';
+
+  return (
+    <View className="max-w-[55%] items-end gap-0.5">
+      <Amount
+        cents={direction === 'in' ? amountCents : -amountCents}
+        isSigned
+        color={isVoid ? 'mutedText' : directionColor}
+        maxFontSizeMultiplier={1.3}
+        style={status === 'failed' && { textDecorationLine: 'line-through' }}
+      />
+      {status !== 'completed' && (
+        <Badge tone={STATUS_TONES[status]} label={t(`statuses.${isReserved ? 'reserved' : status}`)} />
+      )}
+    </View>
+  );
+}
+
+interface TransactionRowProps {
+  transaction: Transaction;
+  /** Under a day heading the row shows the time instead of the day. */
+  isGroupedByDay?: boolean;
+  hasDivider?: boolean;
+}
+
+/** A statement row, which opens its receipt, or the cash code of a pending withdrawal. */
+export function TransactionRow({ transaction, isGroupedByDay = false, hasDivider }: TransactionRowProps) {
+  const { t } = useTranslation('transactions');
+  const { formatTimeOrDay } = useDateFormat();
+  const name = useCounterpartyName(transaction);
+  const { id, type, note, createdAt } = transaction;
+  const hasActiveCode = type === 'withdrawal' && transaction.status === 'pending';
+  const icon = TYPE_ICONS[type];
+  const time = isGroupedByDay ? formatTime(createdAt) : formatTimeOrDay(createdAt);
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={`${note ?? t(`types.${type}`)} · ${time}`}
+      icon={icon}
+      leading={icon ? undefined : <Avatar name={name} />}
+      trailing={<TransactionAmount transaction={transaction} />}
+      hasDivider={hasDivider}
+      onPress={() => router.push(hasActiveCode ? '/withdraw' : `/receipt/${id}`)}
+    />
+  );
+}
