@@ -20,6 +20,8 @@ async function prepareServer(): Promise<Environment> {
     REDIS_NAMESPACE: `${DATABASE_NAME}_${Date.now()}`,
     PUBLIC_URL: API_URL,
     BCRYPT_ROUNDS: '4',
+    // Every test signs in from the same address.
+    CODE_HOURLY_LIMIT_PER_IP: '1000',
   };
   await runCommand(buildPythonCommand('dev.prerequisites', [], environment));
   if (process.argv.includes('--seed')) {

@@ -55,6 +55,10 @@ export class Simulator {
     return this.post('/sessions', { phone });
   }
 
+  async approveUser(phone: string): Promise<void> {
+    await this.post('/users/approvals', { phone });
+  }
+
   async getSmsCode(phone: string): Promise<string> {
     const { code } = await this.get<{ code: string }>(`/sms-code?phone=${encodeURIComponent(phone)}`);
     return code;

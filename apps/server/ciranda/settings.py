@@ -19,6 +19,9 @@ class Settings(BaseSettings):
     redis_namespace: str = "ciranda"
     # The address at which users reach this server. It appears in QR codes and shared links.
     public_url: str
+    # With these, a phone opens a merchant's link in the app instead of the browser.
+    apple_team_id: str | None = None
+    android_certificate_fingerprint: str | None = None
 
     session_secret: Secret
     jwt_secret: Secret

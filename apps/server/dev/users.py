@@ -2,16 +2,20 @@
 
 import secrets
 from datetime import date
+from uuid import UUID
 
 from stdnum.br import cpf as cpf_validator
 
 from ciranda import ledger
 from ciranda.database import db
-from ciranda.hashing import hash_secret
-from ciranda.ledger.models import AccountKind, TransactionType
-from ciranda.modules.accounts.service import get_main_account, open_account
-from ciranda.modules.users.models import User, UserStatus
-from ciranda.modules.users.pin import set_pin_hash
+from ciranda.ledger.models import TransactionType
+from ciranda.modules.accounts.service import get_main_account
+from ciranda.modules.registration import service as registration
+from ciranda.modules.registration.personal_data import PersonalData
+from ciranda.modules.registration.service import Application
+from ciranda.modules.users.models import User
+from ciranda.use_cases.approve_user import approve_registration
+from dev.photos import draw_identity_photos
 
 TEST_PIN = "271828"
 BIRTH_DATE = date(1991, 4, 23)
@@ -40,23 +44,26 @@ def register_user(name: str, phone: str, cpf: str, city: str = "São Paulo", sta
         "city": city,
         "state": state,
     }
-    user = User(
-        name=name, phone=phone, cpf=cpf, birth_date=BIRTH_DATE, address=address, status=UserStatus.PENDING_REVIEW
-    )
-    db.session.add(user)
-    db.session.flush()
-    set_pin_hash(user.id, hash_secret(TEST_PIN))
-    open_account(AccountKind.MAIN, owner_id=user.id)
+    application = Application(PersonalData(name, cpf, BIRTH_DATE, address), TEST_PIN, draw_identity_photos(name, cpf))
+    user = registration.register_user(phone, application)
     db.session.commit()
     return user
 
 
+def get_registration_id(user: User) -> UUID:
+    latest_registration = registration.find_latest_registration(user.id)
+    if latest_registration is None:
+        raise LookupError(f"user_id={user.id} has no registration")
+    return latest_registration.id
+
+
 def approve_user(user: User) -> None:
-    user.status = UserStatus.APPROVED
+    approve_registration(get_registration_id(user))
     db.session.commit()
 
 
 def deposit_funds(user: User, amount_cents: int) -> None:
+    """Credit the ledger directly, which needs no Pix key and notifies no one."""
     ledger.post_transfer(
         ledger.TransferInstruction(
             source_account_id=ledger.SystemAccount.PIX_SETTLEMENT.id,

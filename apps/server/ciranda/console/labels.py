@@ -6,6 +6,7 @@ from typing import Literal, NamedTuple
 from ciranda.console.models import AuditAction, OperatorRole
 from ciranda.ledger.models import AccountKind, TransactionStatus, TransactionType
 from ciranda.modules.chat.models import ChatSubject, ChatThreadStatus
+from ciranda.modules.merchants.models import MerchantCategory, MerchantStatus
 from ciranda.modules.registration.models import ReviewStatus
 from ciranda.modules.users.models import UserStatus
 from ciranda.modules.withdrawals.models import DisputeStatus
@@ -20,6 +21,23 @@ class Label(NamedTuple):
 
 LABELS: dict[type[StrEnum], dict[str, Label]] = {
     OperatorRole: {"agent": Label("Atendente"), "administrator": Label("Administração")},
+    MerchantStatus: {
+        "pending": Label("A credenciar", "warning"),
+        "accredited": Label("Credenciada", "success"),
+        "suspended": Label("Suspensa", "danger"),
+    },
+    MerchantCategory: {
+        "restaurant": Label("Alimentação"),
+        "grocery": Label("Mercado"),
+        "health": Label("Saúde"),
+        "beauty": Label("Beleza"),
+        "services": Label("Serviços"),
+        "transport": Label("Transporte"),
+        "retail": Label("Comércio"),
+        "education": Label("Educação"),
+        "pets": Label("Pets"),
+        "leisure": Label("Lazer"),
+    },
     UserStatus: {
         "pending_review": Label("Em análise", "warning"),
         "approved": Label("Aprovado", "success"),

@@ -13,6 +13,7 @@ from ciranda.console.suspense import select_suspense_credits
 from ciranda.database import db
 from ciranda.modules.cards.shortfalls import select_shortfalls
 from ciranda.modules.chat.agent_service import select_waiting_threads
+from ciranda.modules.merchants.service import select_pending_merchants
 from ciranda.modules.registration.models import RecoveryRequest, Registration
 
 
@@ -46,6 +47,7 @@ NAVIGATION: dict[str, list[NavigationItem]] = {
     "Operações": [
         NavigationItem("A descoberto", "credit-card", "console_shortfalls.list_shortfalls", select_shortfalls),
         NavigationItem("Conta transitória", "landmark", "console_suspense.list_credits", select_suspense_credits),
+        NavigationItem("Lojas", "store", "console_merchants.list_merchants", select_pending_merchants),
     ],
     "Administração": [
         NavigationItem("Auditoria", "scroll-text", "console_audit.list_entries"),

@@ -22,6 +22,12 @@ def normalize_text(text: str) -> str:
     return "".join(_normalize_character(character) for character in unicodedata.normalize("NFKC", text)).strip()
 
 
+def remove_accents(text: str) -> str:
+    return "".join(
+        character for character in unicodedata.normalize("NFKD", text) if not unicodedata.combining(character)
+    )
+
+
 def _normalize_character(character: str) -> str:
     category = unicodedata.category(character)
     if category == "Cf":

@@ -3,6 +3,8 @@
 from collections.abc import Callable
 from datetime import date, datetime, timedelta
 
+import segno
+
 from ciranda.clock import BUSINESS_TIME_ZONE
 from ciranda.context import get_current_time
 from ciranda.formats.mobile_number import format_mobile_number
@@ -42,6 +44,11 @@ def format_initials(name: str) -> str:
     return "".join(initials[:1] + initials[1:][-1:]).upper()
 
 
+def encode_qr_code(text: str) -> str:
+    """Return a data URI of the QR code. The page must give it a white margin."""
+    return segno.make_qr(text, error="m").svg_data_uri(border=0, omitsize=True)
+
+
 FILTERS: dict[str, Callable[..., str]] = {
     "money": format_money,
     "signed_money": format_signed_money,
@@ -53,5 +60,6 @@ FILTERS: dict[str, Callable[..., str]] = {
     "masked_cpf": mask_tax_id,
     "cnpj": format_tax_id,
     "phone": format_mobile_number,
+    "qr_code": encode_qr_code,
     "initials": format_initials,
 }

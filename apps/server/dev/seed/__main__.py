@@ -1,5 +1,6 @@
 """Seeds the database in DATABASE_URL, unless it has been seeded: `python -m dev.seed`."""
 
+import logging
 import sys
 
 from sqlalchemy import make_url
@@ -23,6 +24,7 @@ def seed_database() -> None:
 
     print("Seeding three months of history…", flush=True)
     markers.put("is_started", True)
+    logging.getLogger("dev.fakes").setLevel(logging.ERROR)
     clock = ReplayClock()
     app = create_app_with_fakes(settings, clock)
     # A worker would run tasks at the present time instead of the replayed one.

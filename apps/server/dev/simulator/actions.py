@@ -13,9 +13,9 @@ from ciranda.api.schemas import RequestModel
 from ciranda.database import db
 from ciranda.errors import CodedError
 from ciranda.formats.mobile_number import parse_mobile_number
-from ciranda.formats.text import FormatError
 from ciranda.modules.users.models import User
 from ciranda.modules.users.service import find_user_by_phone
+from ciranda.partners.errors import PartnerError
 
 View = Callable[..., dict[str, Any]]
 
@@ -59,7 +59,7 @@ def handle_validation_error(error: ValidationError) -> ResponseReturnValue:
 
 
 @blueprint.errorhandler(CodedError)
-@blueprint.errorhandler(FormatError)
+@blueprint.errorhandler(PartnerError)
 @blueprint.errorhandler(SimulatorError)
 def handle_refusal(error: Exception) -> ResponseReturnValue:
     return {"message": str(error)}, HTTPStatus.UNPROCESSABLE_ENTITY

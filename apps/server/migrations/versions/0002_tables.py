@@ -548,6 +548,56 @@ def upgrade() -> None:
         op.f("ix_ledger_transfers_source_account_id"), "ledger_transfers", ["source_account_id"], unique=False
     )
     op.create_table(
+        "merchants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sort_name", sa.Text(), nullable=False),
+        sa.Column("cnpj", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "restaurant",
+                "grocery",
+                "health",
+                "beauty",
+                "services",
+                "transport",
+                "retail",
+                "education",
+                "pets",
+                "leisure",
+                name="merchantcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("pix_key", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "accredited", "suspended", name="merchantstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("suspension_reason", sa.Text(), nullable=True),
+        sa.Column("next_payout_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_merchants_account_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_merchants")),
+        sa.UniqueConstraint("cnpj", name=op.f("uq_merchants_cnpj")),
+        sa.UniqueConstraint("code", name=op.f("uq_merchants_code")),
+    )
+    op.create_index(
+        op.f("ix_merchants_category_sort_name_id"), "merchants", ["category", "sort_name", "id"], unique=False
+    )
+    op.create_index(op.f("ix_merchants_next_payout_at"), "merchants", ["next_payout_at"], unique=False)
+    op.create_index(op.f("ix_merchants_sort_name_id"), "merchants", ["sort_name", "id"], unique=False)
+    op.create_index(op.f("ix_merchants_status"), "merchants", ["status"], unique=False)
+    op.create_table(
         "pix_charges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -603,6 +653,14 @@ def upgrade() -> None:
         ["id"],
         unique=False,
         postgresql_where=sa.text("number IS NULL"),
+    )
+    op.create_table(
+        "favorite_merchants",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("merchant_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["merchant_id"], ["merchants.id"], name=op.f("fk_favorite_merchants_merchant_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_favorite_merchants_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "merchant_id", name=op.f("pk_favorite_merchants")),
     )
     op.create_table(
         "salary_deposits",
@@ -846,6 +904,49 @@ def upgrade() -> None:
         postgresql_where=sa.text("waiting_since IS NOT NULL"),
     )
     op.create_table(
+        "merchant_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("merchant_id", sa.Uuid(), nullable=False),
+        sa.Column("payer_id", sa.Uuid(), nullable=False),
+        sa.Column("transfer_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("refunded_cents", sa.BigInteger(), nullable=False),
+        sa.Column("order_reference", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "0 <= refunded_cents AND refunded_cents <= amount_cents",
+            name=op.f("ck_merchant_payments_refunded_within_amount"),
+        ),
+        sa.ForeignKeyConstraint(["merchant_id"], ["merchants.id"], name=op.f("fk_merchant_payments_merchant_id")),
+        sa.ForeignKeyConstraint(["payer_id"], ["users.id"], name=op.f("fk_merchant_payments_payer_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_merchant_payments_transaction_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transfer_id"], ["ledger_transfers.id"], name=op.f("fk_merchant_payments_transfer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_merchant_payments")),
+        sa.UniqueConstraint(
+            "merchant_id", "order_reference", name=op.f("uq_merchant_payments_merchant_id_order_reference")
+        ),
+    )
+    op.create_index(
+        op.f("ix_merchant_payments_merchant_id_created_at_id"),
+        "merchant_payments",
+        ["merchant_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_merchant_payments_payer_id_created_at"), "merchant_payments", ["payer_id", "created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_merchant_payments_payer_id_merchant_id_created_at_id"),
+        "merchant_payments",
+        ["payer_id", "merchant_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "partner_payments",
         sa.Column("transfer_id", sa.Uuid(), nullable=False),
         sa.Column("transaction_id", sa.Uuid(), nullable=True),
@@ -1038,6 +1139,40 @@ def upgrade() -> None:
         sa.UniqueConstraint("thread_id", "sequence_number", name=op.f("uq_chat_messages_thread_id_sequence_number")),
     )
     op.create_table(
+        "merchant_payouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("merchant_id", sa.Uuid(), nullable=False),
+        sa.Column("transfer_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("pix_key", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["merchant_id"], ["merchants.id"], name=op.f("fk_merchant_payouts_merchant_id")),
+        sa.ForeignKeyConstraint(
+            ["transfer_id"], ["partner_payments.transfer_id"], name=op.f("fk_merchant_payouts_transfer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_merchant_payouts")),
+        sa.UniqueConstraint("transfer_id", name=op.f("uq_merchant_payouts_transfer_id")),
+    )
+    op.create_index(
+        op.f("ix_merchant_payouts_merchant_id_created_at_id"),
+        "merchant_payouts",
+        ["merchant_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "merchant_refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("transfer_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["payment_id"], ["merchant_payments.id"], name=op.f("fk_merchant_refunds_payment_id")),
+        sa.ForeignKeyConstraint(["transfer_id"], ["ledger_transfers.id"], name=op.f("fk_merchant_refunds_transfer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_merchant_refunds")),
+    )
+    op.create_index(op.f("ix_merchant_refunds_payment_id"), "merchant_refunds", ["payment_id"], unique=False)
+    op.create_table(
         "withdrawal_confirmation_attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1110,6 +1245,10 @@ def downgrade() -> None:
         op.f("ix_withdrawal_confirmation_attempts_cpf_digest_created_at"), table_name="withdrawal_confirmation_attempts"
     )
     op.drop_table("withdrawal_confirmation_attempts")
+    op.drop_index(op.f("ix_merchant_refunds_payment_id"), table_name="merchant_refunds")
+    op.drop_table("merchant_refunds")
+    op.drop_index(op.f("ix_merchant_payouts_merchant_id_created_at_id"), table_name="merchant_payouts")
+    op.drop_table("merchant_payouts")
     op.drop_table("chat_messages")
     op.drop_table("card_refunds")
     op.drop_table("card_purchase_transfers")
@@ -1153,6 +1292,10 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.drop_table("partner_payments")
+    op.drop_index(op.f("ix_merchant_payments_payer_id_merchant_id_created_at_id"), table_name="merchant_payments")
+    op.drop_index(op.f("ix_merchant_payments_payer_id_created_at"), table_name="merchant_payments")
+    op.drop_index(op.f("ix_merchant_payments_merchant_id_created_at_id"), table_name="merchant_payments")
+    op.drop_table("merchant_payments")
     op.drop_index(
         op.f("ix_chat_threads_waiting_since_id"),
         table_name="chat_threads",
@@ -1179,6 +1322,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_transactions_account_id_created_at_id"), table_name="transactions")
     op.drop_table("transactions")
     op.drop_table("salary_deposits")
+    op.drop_table("favorite_merchants")
     op.drop_index(
         "ix_salary_accounts_unopened", table_name="salary_accounts", postgresql_where=sa.text("number IS NULL")
     )
@@ -1191,6 +1335,11 @@ def downgrade() -> None:
     )
     op.drop_index("ix_pix_charges_removal_due", table_name="pix_charges", postgresql_where=sa.text("is_removal_due"))
     op.drop_table("pix_charges")
+    op.drop_index(op.f("ix_merchants_status"), table_name="merchants")
+    op.drop_index(op.f("ix_merchants_sort_name_id"), table_name="merchants")
+    op.drop_index(op.f("ix_merchants_next_payout_at"), table_name="merchants")
+    op.drop_index(op.f("ix_merchants_category_sort_name_id"), table_name="merchants")
+    op.drop_table("merchants")
     op.drop_index(op.f("ix_ledger_transfers_source_account_id"), table_name="ledger_transfers")
     op.drop_index(
         op.f("ix_ledger_transfers_original_transfer_id"),

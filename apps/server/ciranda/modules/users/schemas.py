@@ -6,12 +6,11 @@ from uuid import UUID
 from pydantic import Field, field_validator
 
 from ciranda.api.schemas import RequestModel, ResponseModel
+from ciranda.formats.state_codes import STATE_CODES
 from ciranda.formats.text import normalize_text
 from ciranda.modules.users.models import User, UserStatus
 from ciranda.modules.users.pin import find_pin_lock_end
 from ciranda.translations import Language
-
-STATE_CODE_PATTERN = re.compile("AC|AL|AM|AP|BA|CE|DF|ES|GO|MA|MG|MS|MT|PA|PB|PE|PI|PR|RJ|RN|RO|RR|RS|SC|SE|SP|TO")
 
 
 class AddressRequest(RequestModel):
@@ -34,7 +33,7 @@ class AddressRequest(RequestModel):
     @field_validator("state")
     @classmethod
     def parse_state(cls, text: str) -> str:
-        if not STATE_CODE_PATTERN.fullmatch(text.upper()):
+        if text.upper() not in STATE_CODES:
             raise ValueError("state is not the code of a Brazilian state")
         return text.upper()
 

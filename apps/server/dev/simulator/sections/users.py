@@ -18,7 +18,7 @@ class CreateUserRequest(SimulatorRequest):
     balance_cents: int = Field(default=0, ge=0)
 
 
-class SessionRequest(SimulatorRequest):
+class PhoneRequest(SimulatorRequest):
     phone: str
 
 
@@ -39,8 +39,15 @@ def create_user(body: CreateUserRequest) -> dict[str, Any]:
     return sign_in_user(user)
 
 
+@action("/users/approvals")
+def approve_pending_user(body: PhoneRequest) -> dict[str, Any]:
+    user = get_user_by_phone(body.phone)
+    approve_user(user)
+    return {"message": f"{user.name} is approved."}
+
+
 @action("/sessions")
-def create_session(body: SessionRequest) -> dict[str, Any]:
+def create_session(body: PhoneRequest) -> dict[str, Any]:
     return sign_in_user(get_user_by_phone(body.phone))
 
 

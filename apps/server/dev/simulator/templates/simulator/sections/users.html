@@ -20,4 +20,7 @@
     {{ sim.select("status", "Status", {"approved": "Approved", "pending_review": "Pending review"}) }}
     {{ sim.field("balanceCents", "Balance", type="money", required=false) }}
   {% endcall %}
+  {% call sim.form("/users/approvals", "Approve registration") %}
+    {{ sim.field("phone", "Phone", type="tel", placeholder="(11) 98765-0011") }}
+  {% endcall %}
 {% endcall %}
