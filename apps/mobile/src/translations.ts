@@ -1,6 +1,7 @@
 import auth from '@/features/auth/locales';
 import home from '@/features/home/locales';
 import notifications from '@/features/notifications/locales';
+import profile from '@/features/profile/locales';
 import receipt from '@/features/receipt/locales';
 import shell from '@/features/shell/locales';
 import statement from '@/features/statement/locales';
@@ -8,6 +9,7 @@ import accountNames from '@/shared/accounts/locales';
 import address from '@/shared/address/locales';
 import ui from '@/shared/components/ui/locales';
 import common from '@/shared/i18n/locales';
+import oneTimeCode from '@/shared/one-time-code/locales';
 import payment from '@/shared/payment/locales';
 import pin from '@/shared/pin/locales';
 import session from '@/shared/session/locales';
@@ -21,8 +23,10 @@ export const translations = {
   common,
   home,
   notifications,
+  oneTimeCode,
   payment,
   pin,
+  profile,
   receipt,
   session,
   shell,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/shared/api';
+import { toApiError } from '@/shared/api';
 import { playHaptic } from '@/shared/lib/haptics';
 
 import { PinPad } from './pin-pad';
@@ -10,7 +10,7 @@ import { findPinWeakness } from './pin-policy';
 interface NewPinEntryProps {
   /** As "1990-04-23". */
   birthDate?: string;
-  /** Receives the confirmed PIN. A rejection is shown, and the user starts again. */
+  /** Receives the confirmed PIN. A rejection is shown below the dots. */
   onSubmit: (pin: string) => Promise<unknown> | void;
 }
 
@@ -38,7 +38,9 @@ export function NewPinEntry({ birthDate, onSubmit }: NewPinEntryProps) {
     try {
       await onSubmit(pin);
     } catch (cause) {
-      restartWithError(getErrorMessage(cause));
+      const { isRefusal, message } = toApiError(cause);
+      if (isRefusal) restartWithError(message);
+      else setError(message);
     }
   }
 

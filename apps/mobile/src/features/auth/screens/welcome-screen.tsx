@@ -11,8 +11,16 @@ import { BrandMark, Icon, Text, Touchable, useBottomMargin } from '@/shared/comp
 import { setLanguage, usePreferences } from '@/shared/preferences';
 import { brandColors, colorsByScheme, ThemeScope } from '@/shared/theme';
 
+import { setVerification } from '../verification-store';
+
 const DOT_COUNT = 8;
 const ACCENT_DOT_INDEX = 1;
+
+/** Forgets the number verified in an abandoned attempt, which may not be the one needed now. */
+function startFlow(href: string): void {
+  setVerification(null);
+  router.push(href);
+}
 
 /** The mark, enlarged so that it runs off the right edge. */
 function RingBackdrop() {
@@ -93,13 +101,13 @@ export function WelcomeScreen() {
             </Text>
             <Touchable
               className="min-h-[52px] justify-center rounded-full bg-surface px-4 py-2"
-              onPress={() => router.push('/sign-in')}
+              onPress={() => startFlow('/sign-in')}
             >
               <Text weight="bold" color="primary" className="text-center">
                 {t('welcome.signIn')}
               </Text>
             </Touchable>
-            <Touchable className="mt-1.5 min-h-11 justify-center" onPress={() => router.push('/recovery')}>
+            <Touchable className="mt-1.5 min-h-11 justify-center" onPress={() => startFlow('/recovery')}>
               <Text variant="label" color="onPrimary" className="text-center">
                 {t('welcome.recover')}
               </Text>

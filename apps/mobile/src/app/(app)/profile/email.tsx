@@ -1,0 +1,1 @@
+export { EmailScreen as default } from '@/features/profile/screens/email-screen';

@@ -1,0 +1,1 @@
+export { ResubmissionScreen as default } from '@/features/auth/screens/resubmission-screen';

@@ -1,0 +1,1 @@
+export { RegistrationStatusScreen as default } from '@/features/auth/screens/registration-status-screen';

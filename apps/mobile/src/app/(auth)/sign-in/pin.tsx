@@ -1,0 +1,1 @@
+export { SignInPinScreen as default } from '@/features/auth/screens/sign-in-pin-screen';

@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { AddressFields, addressSchema, type AddressValues, toAddressValues } from '@/shared/address';
+import { api, useApiMutation } from '@/shared/api';
+import { DiscardSheet } from '@/shared/components/discard-sheet';
+import { Banner, Button, Screen, showToast } from '@/shared/components/ui';
+import { useBackInterception } from '@/shared/lib/use-back-interception';
+import { useOfflineReason } from '@/shared/lib/use-offline-reason';
+import { setCurrentUser, useCurrentUser } from '@/shared/session';
+
+const formSchema = z.object({ address: addressSchema });
+
+const showPersonalData = () => router.dismissTo('/profile/personal-data');
+
+export function AddressScreen() {
+  const { t } = useTranslation(['profile', 'common']);
+  const offlineReason = useOfflineReason();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const defaultValues = { address: toAddressValues(useCurrentUser().address) };
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues });
+  useBackInterception(form.formState.isDirty, () => setIsConfirmingDiscard(true));
+
+  const update = useApiMutation({
+    mutationFn: (address: AddressValues, idempotencyKey) => api.patch('/me', { body: { address }, idempotencyKey }),
+    onSuccess(user) {
+      setCurrentUser(user);
+      showToast(t('personalData.addressSaved'), { kind: 'success' });
+      showPersonalData();
+    },
+  });
+
+  const saveButton = (
+    <Button
+      label={t('common:actions.save')}
+      isLoading={update.isPending}
+      disabledReason={offlineReason}
+      onPress={() => void form.handleSubmit(({ address }) => update.mutate(address))()}
+    />
+  );
+
+  return (
+    <Screen title={t('personalData.address')} className="gap-4" footer={saveButton}>
+      {update.error && <Banner tone="danger" message={update.error.message} />}
+      <FormProvider {...form}>
+        <AddressFields />
+      </FormProvider>
+      <DiscardSheet
+        isOpen={isConfirmingDiscard}
+        onClose={() => setIsConfirmingDiscard(false)}
+        onDiscard={showPersonalData}
+      />
+    </Screen>
+  );
+}
