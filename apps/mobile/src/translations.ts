@@ -1,4 +1,5 @@
 import auth from '@/features/auth/locales';
+import chat from '@/features/chat/locales';
 import home from '@/features/home/locales';
 import notifications from '@/features/notifications/locales';
 import profile from '@/features/profile/locales';
@@ -20,6 +21,7 @@ export const translations = {
   accountNames,
   address,
   auth,
+  chat,
   common,
   home,
   notifications,

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { ChatOutboxSender } from '@/features/chat/outbox/outbox-sender';
 import { NotificationToasts } from '@/features/notifications/components/notification-toasts';
 import { SessionGate } from '@/features/shell/components/session-gate';
 import { PaymentResolver } from '@/shared/payment';
@@ -11,6 +12,7 @@ export default function SignedInLayout() {
   return (
     <SessionGate>
       <Stack screenOptions={{ headerShown: false }} />
+      <ChatOutboxSender />
       <NotificationToasts />
       <PaymentResolver />
     </SessionGate>

@@ -9,7 +9,7 @@ import { useApiMutation } from '@/shared/api';
 import { Button, showToast } from '@/shared/components/ui';
 import { useMoneyRestriction } from '@/shared/session';
 
-import type { Receipt } from '../api/use-receipt';
+import type { Receipt } from '@/shared/transactions';
 
 function RefundButton({ transactionId }: { transactionId: string }) {
   const { t } = useTranslation('receipt');

@@ -6,7 +6,7 @@ import { formatMoney } from '@/shared/lib/money';
 import { useDateFormat } from '@/shared/lib/use-date-format';
 import { formatOriginalAmount, useCounterpartyName } from '@/shared/transactions';
 
-import type { Receipt } from '../api/use-receipt';
+import type { Receipt } from '@/shared/transactions';
 
 const CNPJ_SEPARATOR = '/';
 const MIN_COMPLETION_DELAY_MS = 60_000;

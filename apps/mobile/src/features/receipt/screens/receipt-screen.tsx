@@ -5,7 +5,7 @@ import type { View } from 'react-native';
 
 import { Banner, OfflineBanner, QueryView, Screen, Skeleton, SkeletonGroup } from '@/shared/components/ui';
 
-import { useReceipt } from '../api/use-receipt';
+import { useReceipt } from '@/shared/transactions';
 import { ReceiptActions } from '../components/receipt-actions';
 import { ReceiptDocument } from '../components/receipt-document';
 
