@@ -54,7 +54,10 @@ def test_page_states_current_status(client, user, create_transaction, expected_t
 def test_sub_account_name_cannot_pose_as_payee(client, user):
     _sub_account, debit = fund_new_sub_account(user, 1_000, name="Padaria Aurora")
 
-    assert "Padaria" not in client.get(f"/r/{debit.receipt_code}").text
+    page = client.get(f"/r/{debit.receipt_code}").text
+
+    assert "Isto não é um pagamento" in page
+    assert "Padaria" not in page
 
 
 def test_typed_code_tolerates_case_separators_and_lookalike_letters(client, user):

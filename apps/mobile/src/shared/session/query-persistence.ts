@@ -9,6 +9,14 @@ import { buildUserStorageKey } from './user-storage';
 /** Increase it when the shape of a cached response changes. */
 const CACHE_VERSION = '1';
 const MAX_CACHE_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+// Android cannot read back an entry above 2 MB, which an endless list would reach.
+const MAX_STORED_PAGE_COUNT = 3;
+
+function replaceStoredValue(key: string, value: unknown): unknown {
+  if (value instanceof Error) return null;
+  const isPageList = (key === 'pages' || key === 'pageParams') && Array.isArray(value);
+  return isPageList ? value.slice(0, MAX_STORED_PAGE_COUNT) : value;
+}
 
 // Unlike the default, this keeps the data of a query whose latest refetch failed.
 function shouldPersistQuery({ state, meta }: Query): boolean {
@@ -27,7 +35,7 @@ export function createPersistOptions(userId: string): PersistQueryClientProvider
         if (getSession()?.userId === userId) await AsyncStorage.setItem(key, value);
       },
     },
-    serialize: (client) => JSON.stringify(client, (key, value) => (value instanceof Error ? null : value)),
+    serialize: (client) => JSON.stringify(client, replaceStoredValue),
   });
   return {
     persister,

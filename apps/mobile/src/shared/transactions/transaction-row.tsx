@@ -38,13 +38,28 @@ const TYPE_ICONS: Record<TransactionType, IconComponent | undefined> = {
   refund: Undo2,
 };
 
-const STATUS_TONES = { pending: 'warning', failed: 'danger', reversed: 'neutral' } as const;
+const STATUS_TONES = {
+  pending: 'warning',
+  reserved: 'warning',
+  failed: 'danger',
+  reversed: 'neutral',
+  expired: 'neutral',
+  cancelled: 'neutral',
+} as const;
+
+/** A reservation for cash or a card purchase is neither processing nor, once released, an error. */
+function getDisplayedStatus({ status, type, details }: Transaction): keyof typeof STATUS_TONES | null {
+  if (status === 'completed') return null;
+  if (status === 'reversed' || (type !== 'withdrawal' && type !== 'card')) return status;
+  if (status === 'pending') return 'reserved';
+  return details.failureReason === 'expired' ? 'expired' : 'cancelled';
+}
 
 function TransactionAmount({ transaction }: { transaction: Transaction }) {
   const { t } = useTranslation('transactions');
-  const { amountCents, direction, status, type } = transaction;
+  const { amountCents, direction, status } = transaction;
   const isVoid = status === 'failed' || status === 'reversed';
-  const isReserved = status === 'pending' && (type === 'withdrawal' || type === 'card');
+  const displayedStatus = getDisplayedStatus(transaction);
   const directionColor = direction === 'in' ? 'success' : 'text';
 
   return (
@@ -56,9 +71,7 @@ function TransactionAmount({ transaction }: { transaction: Transaction }) {
         maxFontSizeMultiplier={1.3}
         style={status === 'failed' && { textDecorationLine: 'line-through' }}
       />
-      {status !== 'completed' && (
-        <Badge tone={STATUS_TONES[status]} label={t(`statuses.${isReserved ? 'reserved' : status}`)} />
-      )}
+      {displayedStatus && <Badge tone={STATUS_TONES[displayedStatus]} label={t(`statuses.${displayedStatus}`)} />}
     </View>
   );
 }
@@ -84,6 +97,7 @@ export function TransactionRow({ transaction, isGroupedByDay = false, hasDivider
     <ListRow
       title={name}
       subtitle={`${note ?? t(`types.${type}`)} · ${time}`}
+      subtitleLineCount={2}
       icon={icon}
       leading={icon ? undefined : <Avatar name={name} />}
       trailing={<TransactionAmount transaction={transaction} />}

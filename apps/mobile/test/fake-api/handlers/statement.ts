@@ -17,6 +17,7 @@ const EMPTY_DETAILS: Transaction['details'] = {
   counterpartyAccountKind: null,
   discountCents: null,
   dueDate: null,
+  failureReason: null,
   installmentCount: null,
   installmentNumber: null,
   iofCents: null,

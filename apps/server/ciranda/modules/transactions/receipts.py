@@ -10,7 +10,7 @@ from ciranda.database import db
 from ciranda.errors import NotFoundError
 from ciranda.formats.tax_id import mask_tax_id
 from ciranda.institution import INSTITUTION_NAME
-from ciranda.ledger.models import Account, Direction, Transaction, TransactionStatus, TransactionType, TransferStatus
+from ciranda.ledger.models import Account, Direction, Transaction, TransactionType, TransferStatus
 from ciranda.ledger.reversals import sum_refunds
 from ciranda.modules.pix.refunds import get_refund_terms
 from ciranda.modules.transactions.receipt_codes import (
@@ -50,8 +50,8 @@ class PublicReceipt:
     code: str
     amount_cents: int
     created_at: datetime
-    status: TransactionStatus
-    is_partly_refunded: bool
+    # A transaction status, "partly_refunded" or "internal".
+    outcome: str
     payer_name: str
     payee_name: str
 
@@ -91,16 +91,21 @@ def find_public_receipt(code_text: str) -> PublicReceipt | None:
         return None
 
     payer, payee = get_parties(transaction)
-    refunded_cents = sum_refunds(transaction.transfer_id, TransferStatus.COMPLETED)
     return PublicReceipt(
         code=format_receipt_code(transaction.receipt_code),
         amount_cents=transaction.amount_cents,
         created_at=transaction.created_at,
-        status=transaction.status,
-        is_partly_refunded=0 < refunded_cents < transaction.amount_cents,
+        outcome=get_public_outcome(transaction),
         payer_name=abbreviate_name(payer.name),
         payee_name=abbreviate_name(payee.name),
     )
+
+
+def get_public_outcome(transaction: Transaction) -> str:
+    if transaction.type is TransactionType.INTERNAL:
+        return "internal"
+    refunded_cents = sum_refunds(transaction.transfer_id, TransferStatus.COMPLETED)
+    return "partly_refunded" if 0 < refunded_cents < transaction.amount_cents else transaction.status
 
 
 def get_parties(transaction: Transaction) -> tuple[Party, Party]:

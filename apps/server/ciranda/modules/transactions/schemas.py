@@ -49,6 +49,7 @@ class TransactionDetailsResponse(ResponseModel):
     installment_count: int | None = None
     counterparty_account_kind: UserAccountKind | None = None
     reason: str | None = None
+    failure_reason: str | None = None
 
 
 class TransactionResponse(ResponseModel):

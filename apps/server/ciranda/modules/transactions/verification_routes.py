@@ -27,7 +27,7 @@ def verify_receipt(code: str = "") -> ResponseReturnValue:
     receipt = find_public_receipt(code)
     if receipt is None:
         return render_page("not_found"), HTTPStatus.NOT_FOUND
-    return render_page("partly_refunded" if receipt.is_partly_refunded else receipt.status, receipt)
+    return render_page(receipt.outcome, receipt)
 
 
 @blueprint.errorhandler(HTTPStatus.TOO_MANY_REQUESTS)

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useAccounts, type Account } from '@/shared/accounts';
+import { useCards } from '@/shared/cards';
 import { Carousel, ListRow, SectionHeader, Skeleton, SkeletonGroup } from '@/shared/components/ui';
 import { formatMoney } from '@/shared/lib/money';
 import { useMoneyRestriction } from '@/shared/session';
@@ -17,6 +18,8 @@ const AMOUNT_CHARACTER_WIDTH = 10;
 
 function SubAccountCarousel({ accounts }: { accounts: Account[] }) {
   const { fontScale } = useWindowDimensions();
+  const { data: cards } = useCards();
+  const findCardLast4 = ({ id }: Account) => cards?.find((card) => card.accountId === id && card.last4)?.last4;
   const amountLength = Math.max(...accounts.map(({ balanceCents }) => formatMoney(balanceCents).length));
   const cardWidth = Math.max(MIN_CARD_WIDTH, CARD_PADDING + amountLength * AMOUNT_CHARACTER_WIDTH);
 
@@ -25,7 +28,7 @@ function SubAccountCarousel({ accounts }: { accounts: Account[] }) {
       items={accounts}
       itemWidth={cardWidth * Math.min(fontScale, 1.8)}
       getKey={(account) => account.id}
-      renderItem={(account) => <SubAccountCard account={account} />}
+      renderItem={(account) => <SubAccountCard account={account} cardLast4={findCardLast4(account)} />}
     />
   );
 }

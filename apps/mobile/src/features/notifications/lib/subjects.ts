@@ -29,7 +29,7 @@ export const SUBJECTS: Record<Notification['subjectType'], Subject> = {
   support_request: { icon: HeartHandshake, route: '/support', detailRoutePrefix: '/support/requests/' },
   support_share: { icon: HeartHandshake, route: '/support', detailRoutePrefix: '/support/shares/' },
   chat_thread: { icon: MessageCircle, route: '/chat', detailRoutePrefix: '/chat/' },
-  withdrawal_code: { icon: Banknote, route: '/withdraw' },
+  withdrawal_code: { icon: Banknote, route: '/withdraw/history' },
   devices: { icon: Smartphone, route: '/profile/devices' },
   profile: { icon: UserRound, route: '/profile' },
   limits: { icon: Gauge, route: '/limits' },

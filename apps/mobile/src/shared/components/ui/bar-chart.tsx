@@ -9,7 +9,7 @@ const PLOT_HEIGHT = 96;
 const AXIS_HEIGHT = 24;
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 11;
-const MIN_LABEL_WIDTH = 36;
+const LABEL_CHARACTER_WIDTH = 11;
 
 export interface BarGroup {
   label: string;
@@ -34,7 +34,8 @@ function Plot({ groups, seriesColors, selectedIndex, width }: BarChartProps & { 
   const barStep = Math.min(MAX_BAR_WIDTH + 3, (groupWidth * 0.8) / seriesColors.length);
   const barWidth = barStep * 0.8;
   const maxValue = Math.max(1, ...groups.flatMap((group) => group.values));
-  const labelInterval = Math.ceil(MIN_LABEL_WIDTH / groupWidth);
+  const labelWidth = LABEL_CHARACTER_WIDTH * Math.max(...groups.map((group) => group.label.length));
+  const labelInterval = Math.ceil(labelWidth / groupWidth);
 
   const renderBar = (color: ColorToken, value: number, seriesIndex: number) => {
     const height = Math.max(MIN_BAR_HEIGHT, (value / maxValue) * PLOT_HEIGHT);

@@ -1,8 +1,10 @@
 import { clsx } from 'clsx';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { playHaptic } from '@/shared/lib/haptics';
+import { useTheme } from '@/shared/theme';
 
 import { CountBadge } from './badge';
 import { Icon, type IconComponent } from './icon';
@@ -35,7 +37,10 @@ function Tab({ label, icon, isSelected, badgeCount = 0, onPress }: TabItem) {
       aria-label={badgeCount > 0 ? t('badgeLabel', { label, badgeCount }) : label}
       aria-selected={isSelected}
       isRepeatable
-      className={clsx('flex-1 items-center justify-center gap-0.5 rounded-full', isSelected && 'bg-primary-soft')}
+      className={clsx(
+        'flex-1 items-center justify-center gap-0.5 rounded-full',
+        isSelected ? 'bg-primary-soft' : 'bg-transparent',
+      )}
       onPress={handlePress}
     >
       <View>
@@ -51,15 +56,25 @@ function Tab({ label, icon, isSelected, badgeCount = 0, onPress }: TabItem) {
 
 export function FloatingTabBar({ items }: { items: TabItem[] }) {
   const bottom = useBottomMargin();
+  const { background } = useTheme().colors;
+
   return (
-    <View
-      role="tablist"
-      className="absolute left-5 right-5 flex-row rounded-full border border-border bg-surface p-[5px]"
-      style={{ bottom, height: TAB_BAR_HEIGHT, boxShadow: SHADOW }}
-    >
-      {items.map((item) => (
-        <Tab key={item.label} {...item} />
-      ))}
-    </View>
+    <>
+      {/* Fades out the content that scrolls behind the bar. */}
+      <LinearGradient
+        colors={[`${background}00`, background]}
+        locations={[0, 0.55]}
+        style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: bottom + TAB_BAR_HEIGHT }}
+      />
+      <View
+        role="tablist"
+        className="absolute left-5 right-5 flex-row rounded-full border border-border bg-surface p-[5px]"
+        style={{ bottom, height: TAB_BAR_HEIGHT, boxShadow: SHADOW }}
+      >
+        {items.map((item) => (
+          <Tab key={item.label} {...item} />
+        ))}
+      </View>
+    </>
   );
 }

@@ -11,6 +11,8 @@ import { Touchable } from './touchable';
 export interface ListRowProps {
   title: string;
   subtitle?: string | null;
+  /** Truncates the subtitle, which is otherwise shown in full. */
+  subtitleLineCount?: number;
   icon?: IconComponent;
   /** Tints the icon; "danger" also colours the title. */
   tone?: Tone;
@@ -26,6 +28,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   tone,
   leading,
@@ -48,7 +51,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={3}>
+          <Text variant="caption" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -19,9 +19,10 @@ export function OfflineBanner({ query, className }: OfflineBannerProps) {
   const { t } = useTranslation('ui');
   const { formatDayMonth } = useDateFormat();
   const isOnline = useIsOnline();
-  if (isOnline && !query.isRefetchError) return null;
+  // TanStack Query re-renders only for the properties that were read, so both are read on every render.
+  const { dataUpdatedAt, isRefetchError } = query;
+  if (isOnline && !isRefetchError) return null;
 
-  const { dataUpdatedAt } = query;
   const status = t(isOnline ? 'offline.stale' : 'offline.banner');
   const stamp = t(isToday(dataUpdatedAt) ? 'offline.updatedToday' : 'offline.updatedEarlier', {
     status,

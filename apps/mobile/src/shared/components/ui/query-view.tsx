@@ -12,8 +12,9 @@ interface QueryFallbackProps {
 
 /** What to show while `query` has no data: the error or the skeleton. */
 export function QueryFallback({ query, skeleton = <ListSkeleton />, isCompact }: QueryFallbackProps) {
-  if (query.error && query.fetchStatus === 'idle') {
-    return <ErrorState error={query.error} onRetry={() => void query.refetch()} isCompact={isCompact} />;
+  const { error, fetchStatus } = query;
+  if (error && fetchStatus === 'idle') {
+    return <ErrorState error={error} onRetry={() => void query.refetch()} isCompact={isCompact} />;
   }
   return skeleton;
 }

@@ -35,7 +35,10 @@ export function SegmentedControl<Value extends string | number>({
             aria-selected={isSelected}
             hitSlop={{ top: 4, bottom: 4 }}
             isRepeatable
-            className={clsx('min-h-9 flex-1 justify-center rounded-full px-2', isSelected && 'bg-surface')}
+            className={clsx(
+              'min-h-9 flex-1 justify-center rounded-full px-2',
+              isSelected ? 'bg-surface' : 'bg-transparent',
+            )}
             onPress={() => selectValue(option.value)}
           >
             <Text variant="label" color={isSelected ? 'text' : 'mutedText'} className="text-center">
