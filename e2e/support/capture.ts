@@ -4,6 +4,7 @@ import { basename, join } from 'node:path';
 import { ROOT_DIRECTORY } from '../../scripts/lib/paths';
 import { setAppLanguage, waitUntilSettled } from './app-page';
 import { PHONE_VIEWPORT } from './base-config';
+import { waitUntilMapIsIdle } from './cash-point-map';
 import { PREVIEW_URL } from './environment';
 import { test } from './fixtures';
 
@@ -42,6 +43,7 @@ async function captureThemes(page: Page, name: string, options: { fullPage: bool
   for (const theme of themes) {
     await page.emulateMedia({ colorScheme: theme });
     await waitUntilSettled(page);
+    if (await page.getByTestId('map').isVisible()) await waitUntilMapIsIdle(page);
     await page.screenshot({ path: join(outputDirectory, `${name}-${theme}.png`), animations: 'disabled', ...options });
   }
   await page.emulateMedia({ colorScheme: 'light' });

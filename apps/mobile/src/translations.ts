@@ -1,11 +1,13 @@
 import auth from '@/features/auth/locales';
 import chat from '@/features/chat/locales';
+import bills from '@/features/bills/locales';
 import home from '@/features/home/locales';
 import notifications from '@/features/notifications/locales';
 import profile from '@/features/profile/locales';
 import receipt from '@/features/receipt/locales';
 import shell from '@/features/shell/locales';
 import statement from '@/features/statement/locales';
+import withdrawals from '@/features/withdrawals/locales';
 import accountNames from '@/shared/accounts/locales';
 import address from '@/shared/address/locales';
 import ui from '@/shared/components/ui/locales';
@@ -22,6 +24,7 @@ export const translations = {
   address,
   auth,
   chat,
+  bills,
   common,
   home,
   notifications,
@@ -35,6 +38,7 @@ export const translations = {
   statement,
   transactions,
   ui,
+  withdrawals,
 };
 
 declare module 'i18next' {

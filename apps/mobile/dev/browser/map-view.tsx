@@ -75,6 +75,7 @@ export function BrowserMapView({ ref, mapStyle, pointsGeoJson, pointLayers, mark
     createdMap.on('moveend', (event) => handleMoveEnd(event));
     createdMap.on('movestart', () => setIsBusy(true));
     createdMap.on('dataloading', () => setIsBusy(true));
+    createdMap.on('styledata', () => setIsBusy(true));
     createdMap.on('idle', () => setIsBusy(false));
     setMap(createdMap);
     return () => createdMap.remove();

@@ -7,17 +7,21 @@ import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+const UNSELECTED_CLASSES = { neutral: 'border-muted bg-muted', surface: 'border-border bg-surface' };
+
 interface ChipProps {
   label: string;
   onPress: () => void;
   /** When given, the chip is a checkbox; otherwise it is a button. */
   isSelected?: boolean;
   icon?: IconComponent;
+  /** "surface" is for a chip that floats over a picture or a map. */
+  variant?: keyof typeof UNSELECTED_CLASSES;
   disabledReason?: string | null;
   className?: string;
 }
 
-export function Chip({ label, onPress, isSelected, icon, ...touchableProps }: ChipProps) {
+export function Chip({ label, onPress, isSelected, icon, variant = 'neutral', ...touchableProps }: ChipProps) {
   const isToggle = isSelected !== undefined;
   const color = isSelected ? 'background' : 'text';
 
@@ -37,8 +41,8 @@ export function Chip({ label, onPress, isSelected, icon, ...touchableProps }: Ch
     >
       <View
         className={clsx(
-          'my-1 min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1',
-          isSelected ? 'bg-text' : 'bg-muted',
+          'my-1 min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-[13px] py-1',
+          isSelected ? 'border-text bg-text' : UNSELECTED_CLASSES[variant],
           touchableProps.disabledReason && 'opacity-40',
         )}
       >

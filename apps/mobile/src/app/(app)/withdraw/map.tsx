@@ -1,0 +1,1 @@
+export { CashPointMapScreen as default } from '@/features/withdrawals/screens/cash-point-map-screen';

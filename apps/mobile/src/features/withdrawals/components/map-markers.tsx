@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import type { CashPoint } from '@/services/cash-points/cash-point';
+import type { Coordinates } from '@/services/location';
+import type { MapMarker } from '@/services/map/map-service';
+import { Icon } from '@/shared/components/ui';
+import { useTheme } from '@/shared/theme';
+
+import { CATEGORY_ICONS } from './category-icons';
+
+/** A circle of radius 21 that tapers to the bottom centre of a 48 by 60 box. */
+const PIN_PATH = 'M24 57.5C19 51 3 39 3 24a21 21 0 1 1 42 0c0 15-16 27-21 33.5Z';
+
+function SelectedPin({ cashPoint }: { cashPoint: CashPoint }) {
+  const { colors } = useTheme();
+
+  return (
+    <View className="h-[60px] w-12">
+      <Svg width={48} height={60}>
+        <Path d={PIN_PATH} fill={colors.text} stroke={colors.surface} strokeWidth={3} strokeLinejoin="round" />
+      </Svg>
+      <View className="absolute h-12 w-12 items-center justify-center">
+        <Icon icon={CATEGORY_ICONS[cashPoint.category]} color="background" size={22} />
+      </View>
+    </View>
+  );
+}
+
+function UserDot() {
+  return (
+    <View className="h-10 w-10 items-center justify-center">
+      <View className="absolute inset-0 rounded-full bg-accent opacity-30" />
+      <View className="h-[18px] w-[18px] rounded-full border-[3px] border-surface bg-accent" />
+    </View>
+  );
+}
+
+export function buildMarkers(userLocation: Coordinates | null, selectedPoint: CashPoint | null): MapMarker[] {
+  const markers: MapMarker[] = [];
+  if (userLocation) markers.push({ id: 'user', coordinates: userLocation, anchor: 'center', element: <UserDot /> });
+  if (selectedPoint) {
+    const element = <SelectedPin cashPoint={selectedPoint} />;
+    markers.push({ id: `selected-${selectedPoint.id}`, coordinates: selectedPoint, anchor: 'bottom', element });
+  }
+  return markers;
+}

@@ -1,0 +1,62 @@
+import { useRef, useState } from 'react';
+
+import type { CashPoint } from '@/services/cash-points/cash-point';
+import type { Coordinates } from '@/services/location';
+import type { MapCamera, MapViewHandle } from '@/services/map/map-service';
+import { playHaptic } from '@/shared/lib/haptics';
+
+import { useStoredCamera } from '../api/map-queries';
+import { UNCLUSTERED_ZOOM } from '../map/cash-point-layers';
+
+const BRAZIL_CAMERA: MapCamera = { center: { latitude: -12.5, longitude: -53.5 }, zoom: 2.55 };
+
+interface Selection {
+  cashPoint: CashPoint;
+  /** The map's centre before it moved to the point. */
+  previousCenter: Coordinates;
+}
+
+function buildCloseCamera({ latitude, longitude }: Coordinates, currentZoom = 0): MapCamera {
+  return { center: { latitude, longitude }, zoom: Math.max(currentZoom, UNCLUSTERED_ZOOM) };
+}
+
+/** The camera and the selected point. The map opens at `initialPoint`, the last position, the user, or on Brazil. */
+export function useMapNavigation(initialPoint: CashPoint | undefined, userLocation: Coordinates | null) {
+  const mapRef = useRef<MapViewHandle>(null);
+  const { storedCamera, storeCamera } = useStoredCamera();
+  const [camera, setCamera] = useState(() => {
+    if (initialPoint) return buildCloseCamera(initialPoint);
+    return storedCamera ?? (userLocation ? buildCloseCamera(userLocation) : BRAZIL_CAMERA);
+  });
+  const [selection, setSelection] = useState<Selection | null>(
+    initialPoint ? { cashPoint: initialPoint, previousCenter: camera.center } : null,
+  );
+
+  function handleCameraChange(newCamera: MapCamera): void {
+    setCamera(newCamera);
+    storeCamera(newCamera);
+  }
+
+  function moveTo(coordinates: Coordinates): void {
+    const closeCamera = buildCloseCamera(coordinates, camera.zoom);
+    // The list follows at once, and also when the map itself failed to load.
+    setCamera(closeCamera);
+    mapRef.current?.moveCamera(closeCamera);
+  }
+
+  function selectPoint(cashPoint: CashPoint): void {
+    playHaptic('selection');
+    setSelection({ cashPoint, previousCenter: camera.center });
+    moveTo(cashPoint);
+  }
+
+  return {
+    mapRef,
+    camera,
+    selection,
+    handleCameraChange,
+    moveTo,
+    selectPoint,
+    clearSelection: () => setSelection(null),
+  };
+}
