@@ -44,6 +44,8 @@ class Settings(BaseSettings):
 
     transfer_daily_limit_cents: int = 500_000
     transfer_night_limit_cents: int = 100_000
+    # The most that a user can raise either limit to.
+    transfer_maximum_limit_cents: int = 5_000_000
 
     card_iof_rate: Decimal = Decimal("0.035")
 

@@ -7,6 +7,7 @@ from ciranda.console.models import AuditAction, OperatorRole
 from ciranda.ledger.models import AccountKind, TransactionStatus, TransactionType
 from ciranda.modules.chat.models import ChatSubject, ChatThreadStatus
 from ciranda.modules.merchants.models import MerchantCategory, MerchantStatus
+from ciranda.modules.payments.models import PaymentStatus
 from ciranda.modules.registration.models import ReviewStatus
 from ciranda.modules.users.models import UserStatus
 from ciranda.modules.withdrawals.models import DisputeStatus
@@ -82,6 +83,11 @@ LABELS: dict[type[StrEnum], dict[str, Label]] = {
         "completed": Label("Concluída", "success"),
         "failed": Label("Não realizada", "danger"),
         "reversed": Label("Estornada"),
+    },
+    PaymentStatus: {
+        "pending": Label("Sem resposta", "warning"),
+        "completed": Label("Concluída", "success"),
+        "failed": Label("Não realizada", "danger"),
     },
     ChatThreadStatus: {"open": Label("Aberta", "primary"), "resolved": Label("Resolvida", "success")},
     ChatSubject: {

@@ -14,6 +14,7 @@ from ciranda.database import db
 from ciranda.modules.cards.shortfalls import select_shortfalls
 from ciranda.modules.chat.agent_service import select_waiting_threads
 from ciranda.modules.merchants.service import select_pending_merchants
+from ciranda.modules.payments.overdue_payments import select_overdue_payments
 from ciranda.modules.registration.models import RecoveryRequest, Registration
 
 
@@ -45,6 +46,7 @@ NAVIGATION: dict[str, list[NavigationItem]] = {
         NavigationItem("Clientes", "users", "console_users.list_users"),
     ],
     "Operações": [
+        NavigationItem("Pendências", "hourglass", "console_pending_transfers.list_payments", select_overdue_payments),
         NavigationItem("A descoberto", "credit-card", "console_shortfalls.list_shortfalls", select_shortfalls),
         NavigationItem("Conta transitória", "landmark", "console_suspense.list_credits", select_suspense_credits),
         NavigationItem("Lojas", "store", "console_merchants.list_merchants", select_pending_merchants),

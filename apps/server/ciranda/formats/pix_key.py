@@ -7,7 +7,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from ciranda.formats.mobile_number import format_mobile_number, mask_mobile_number, parse_mobile_number
-from ciranda.formats.tax_id import format_tax_id, mask_tax_id, parse_tax_id
+from ciranda.formats.tax_id import CNPJ_LENGTH, CPF_LENGTH, format_tax_id, mask_tax_id, parse_tax_id
 from ciranda.formats.text import FormatError, normalize_text
 
 MAX_KEY_LENGTH = 77
@@ -67,6 +67,16 @@ def parse_pix_key(text: str) -> PixKey:
     if len(candidates) > 1:
         raise AmbiguousPixKeyError(candidates)
     return candidates[0]
+
+
+def read_canonical_pix_key(value: str) -> PixKey:
+    """Return a stored key with its type, which the canonical form determines."""
+    if "@" in value:
+        return PixKey(PixKeyType.EMAIL, value)
+    if value.startswith("+"):
+        return PixKey(PixKeyType.PHONE, value)
+    types_by_length = {CPF_LENGTH: PixKeyType.CPF, CNPJ_LENGTH: PixKeyType.CNPJ}
+    return PixKey(types_by_length.get(len(value), PixKeyType.EVP), value)
 
 
 def format_pix_key(key: PixKey) -> str:

@@ -8,6 +8,7 @@ from ciranda.modules.notifications.alerts import send_notification_by_mail
 from ciranda.modules.notifications.models import SubjectType
 from ciranda.modules.notifications.service import notify_user
 from ciranda.modules.pix.charge_cancellation import cancel_open_charges
+from ciranda.modules.transfers.money_requests import cancel_open_money_requests
 from ciranda.modules.users.errors import UserStatusChangedError
 from ciranda.modules.users.models import User, UserStatus
 from ciranda.modules.users.service import lock_user
@@ -22,6 +23,7 @@ def block_user(user_id: UUID, reason: str) -> User:
     db.session.commit()
 
     cancel_open_charges(user.id)
+    cancel_open_money_requests(user.id)
     cancel_active_codes(user.id)
     return user
 

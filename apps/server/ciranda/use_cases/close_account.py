@@ -10,9 +10,11 @@ from ciranda.modules.accounts.service import list_accounts
 from ciranda.modules.auth.device_sessions import revoke_all_device_sessions
 from ciranda.modules.cards.service import cancel_cards
 from ciranda.modules.cards.shortfalls import sum_shortfalls
+from ciranda.modules.contacts.service import delete_contacts_of
 from ciranda.modules.notifications.alerts import send_mail
 from ciranda.modules.pix.keys import remove_keys
 from ciranda.modules.registration.service import withdraw_pending_registration
+from ciranda.modules.transfers.money_requests import cancel_open_money_requests
 from ciranda.modules.users.errors import AccountNotClosableError
 from ciranda.modules.users.models import User, UserStatus
 from ciranda.modules.users.pin import verify_pin
@@ -62,5 +64,7 @@ def close_account(user_id: UUID, pin: str) -> None:
 
 def cancel_services(user: User) -> None:
     withdraw_pending_registration(user.id)
+    cancel_open_money_requests(user.id)
+    delete_contacts_of(user.id)
     cancel_cards(user.id)
     remove_keys(user.id)

@@ -267,6 +267,47 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_bill_quotes_expires_at"), "bill_quotes", ["expires_at"], unique=False)
     op.create_table(
+        "contact_syncs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_contact_syncs_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_contact_syncs")),
+    )
+    op.create_table(
+        "contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_user_id", sa.Uuid(), nullable=False),
+        sa.Column("paid_name", sa.Text(), nullable=True),
+        sa.Column("address_book_name", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("sync_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "display_name",
+            sa.Text(),
+            sa.Computed("coalesce(address_book_name, paid_name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "sort_name",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(NORMALIZE(coalesce(address_book_name, paid_name), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["contact_user_id"], ["users.id"], name=op.f("fk_contacts_contact_user_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_contacts_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
+        sa.UniqueConstraint("owner_id", "contact_user_id", name=op.f("uq_contacts_owner_id_contact_user_id")),
+    )
+    op.create_index(op.f("ix_contacts_contact_user_id"), "contacts", ["contact_user_id"], unique=False)
+    op.create_index(
+        op.f("ix_contacts_owner_id_sort_name_id"), "contacts", ["owner_id", "sort_name", "id"], unique=False
+    )
+    op.create_table(
         "device_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -473,6 +514,26 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(op.f("ix_registrations_user_id"), "registrations", ["user_id"], unique=False)
+    op.create_table(
+        "transfer_limits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("period", sa.Enum("day", "night", name="limitperiod", native_enum=False, length=40), nullable=False),
+        sa.Column("limit_cents", sa.BigInteger(), nullable=False),
+        sa.Column("pending_limit_cents", sa.BigInteger(), nullable=True),
+        sa.Column("pending_effective_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_transfer_limits_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transfer_limits")),
+        sa.UniqueConstraint("user_id", "period", name=op.f("uq_transfer_limits_user_id_period")),
+    )
+    op.create_index(
+        op.f("ix_transfer_limits_pending_effective_at"),
+        "transfer_limits",
+        ["pending_effective_at"],
+        unique=False,
+        postgresql_where=sa.text("pending_effective_at IS NOT NULL"),
+    )
     op.create_table(
         "cards",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -947,6 +1008,54 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "money_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("payer_id", sa.Uuid(), nullable=False),
+        sa.Column("payer_name", sa.Text(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "resolution",
+            sa.Enum(
+                "open",
+                "paid",
+                "declined",
+                "cancelled",
+                "expired",
+                name="moneyrequeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("payer_transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("requester_transaction_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["payer_id"], ["users.id"], name=op.f("fk_money_requests_payer_id")),
+        sa.ForeignKeyConstraint(
+            ["payer_transaction_id"], ["transactions.id"], name=op.f("fk_money_requests_payer_transaction_id")
+        ),
+        sa.ForeignKeyConstraint(["requester_id"], ["users.id"], name=op.f("fk_money_requests_requester_id")),
+        sa.ForeignKeyConstraint(
+            ["requester_transaction_id"], ["transactions.id"], name=op.f("fk_money_requests_requester_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_money_requests")),
+    )
+    op.create_index(
+        op.f("ix_money_requests_payer_id_created_at_id"),
+        "money_requests",
+        ["payer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_money_requests_requester_id_created_at_id"),
+        "money_requests",
+        ["requester_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "partner_payments",
         sa.Column("transfer_id", sa.Uuid(), nullable=False),
         sa.Column("transaction_id", sa.Uuid(), nullable=True),
@@ -1035,6 +1144,43 @@ def upgrade() -> None:
         "pix_received_payments",
         ["user_id", "settled_at"],
         unique=False,
+    )
+    op.create_table(
+        "recipients",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("user", "pix_key", "bank_account", name="recipientkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("tax_id", sa.Text(), nullable=False),
+        sa.Column("tax_id_digest", sa.Text(), nullable=False),
+        sa.Column("institution", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("key", sa.Text(), nullable=True),
+        sa.Column("bank_account", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("txid", sa.Text(), nullable=True),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=True),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_recipients_owner_id")),
+        sa.ForeignKeyConstraint(["transaction_id"], ["transactions.id"], name=op.f("fk_recipients_transaction_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_recipients_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recipients")),
+    )
+    op.create_index(
+        op.f("ix_recipients_created_at"),
+        "recipients",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("transaction_id IS NULL"),
+    )
+    op.create_index(op.f("ix_recipients_owner_id_created_at"), "recipients", ["owner_id", "created_at"], unique=False)
+    op.create_index(
+        op.f("ix_recipients_owner_id_tax_id_digest"), "recipients", ["owner_id", "tax_id_digest"], unique=False
     )
     op.create_table(
         "withdrawal_codes",
@@ -1272,6 +1418,12 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'active'"),
     )
     op.drop_table("withdrawal_codes")
+    op.drop_index(op.f("ix_recipients_owner_id_tax_id_digest"), table_name="recipients")
+    op.drop_index(op.f("ix_recipients_owner_id_created_at"), table_name="recipients")
+    op.drop_index(
+        op.f("ix_recipients_created_at"), table_name="recipients", postgresql_where=sa.text("transaction_id IS NULL")
+    )
+    op.drop_table("recipients")
     op.drop_index(op.f("ix_pix_received_payments_user_id_settled_at"), table_name="pix_received_payments")
     op.drop_index(op.f("ix_pix_received_payments_user_id_id"), table_name="pix_received_payments")
     op.drop_index(
@@ -1292,6 +1444,9 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.drop_table("partner_payments")
+    op.drop_index(op.f("ix_money_requests_requester_id_created_at_id"), table_name="money_requests")
+    op.drop_index(op.f("ix_money_requests_payer_id_created_at_id"), table_name="money_requests")
+    op.drop_table("money_requests")
     op.drop_index(op.f("ix_merchant_payments_payer_id_merchant_id_created_at_id"), table_name="merchant_payments")
     op.drop_index(op.f("ix_merchant_payments_payer_id_created_at"), table_name="merchant_payments")
     op.drop_index(op.f("ix_merchant_payments_merchant_id_created_at_id"), table_name="merchant_payments")
@@ -1351,6 +1506,12 @@ def downgrade() -> None:
     op.drop_index("ix_cards_unsynced", table_name="cards", postgresql_where=sa.text("needs_issuer_sync"))
     op.drop_index(op.f("ix_cards_owner_id"), table_name="cards")
     op.drop_table("cards")
+    op.drop_index(
+        op.f("ix_transfer_limits_pending_effective_at"),
+        table_name="transfer_limits",
+        postgresql_where=sa.text("pending_effective_at IS NOT NULL"),
+    )
+    op.drop_table("transfer_limits")
     op.drop_index(op.f("ix_registrations_user_id"), table_name="registrations")
     op.drop_index(
         op.f("ix_registrations_created_at"), table_name="registrations", postgresql_where=sa.text("status = 'pending'")
@@ -1381,6 +1542,10 @@ def downgrade() -> None:
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
     op.drop_table("device_sessions")
+    op.drop_index(op.f("ix_contacts_owner_id_sort_name_id"), table_name="contacts")
+    op.drop_index(op.f("ix_contacts_contact_user_id"), table_name="contacts")
+    op.drop_table("contacts")
+    op.drop_table("contact_syncs")
     op.drop_index(op.f("ix_bill_quotes_expires_at"), table_name="bill_quotes")
     op.drop_table("bill_quotes")
     op.drop_index(op.f("ix_audit_entries_subject_id"), table_name="audit_entries")

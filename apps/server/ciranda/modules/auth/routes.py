@@ -5,6 +5,7 @@ from ciranda.api.authentication import allow_anonymous, get_current_device_sessi
 from ciranda.api.endpoint import endpoint
 from ciranda.api.language import get_request_language
 from ciranda.context import get_current_time
+from ciranda.formats.mobile_number import parse_mobile_number
 from ciranda.modules.auth.device_sessions import issue_access_token, revoke_device_session
 from ciranda.modules.auth.phone_verifications import send_sign_in_code, verify_phone
 from ciranda.modules.auth.schemas import (
@@ -18,7 +19,7 @@ from ciranda.modules.auth.schemas import (
     build_session_response,
 )
 from ciranda.modules.auth.sign_in import sign_in_with_pin
-from ciranda.modules.users.service import find_user_by_phone, parse_phone
+from ciranda.modules.users.service import find_user_by_phone
 
 blueprint = Blueprint("auth", __name__)
 
@@ -27,7 +28,7 @@ blueprint = Blueprint("auth", __name__)
 @endpoint(authenticate=allow_anonymous)
 def send_code(json: PhoneRequest) -> PhoneCodeSentResponse:
     """Send a code by SMS. Known and unknown numbers get the same reply."""
-    phone = parse_phone(json.phone)
+    phone = parse_mobile_number(json.phone)
     send_sign_in_code(phone, get_remote_address(), get_request_language())
     return PhoneCodeSentResponse(phone=phone)
 
@@ -36,7 +37,7 @@ def send_code(json: PhoneRequest) -> PhoneCodeSentResponse:
 @endpoint(authenticate=allow_anonymous)
 def verify_code(json: PhoneCodeRequest) -> VerificationResponse:
     """Exchange the SMS code for the token that /auth/pin, /registration and /recovery take."""
-    phone = parse_phone(json.phone)
+    phone = parse_mobile_number(json.phone)
     verification_token = verify_phone(phone, json.code)
     return VerificationResponse(
         verification_token=verification_token, is_registered=find_user_by_phone(phone) is not None

@@ -43,7 +43,7 @@ def parse_applicant_cpf(text: str) -> str:
     try:
         return parse_cpf(text)
     except FormatError as error:
-        raise InvalidCpfError(error.code) from error
+        raise InvalidCpfError(error.reason) from error
 
 
 def validate_birth_date(birth_date: date) -> None:

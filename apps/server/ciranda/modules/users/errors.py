@@ -39,13 +39,6 @@ class WeakPinError(CodedError):
         super().__init__(f"field={field} is a repeat, a sequence or the birth date", field=field)
 
 
-class InvalidPhoneError(CodedError):
-    code = "invalid_phone"
-
-    def __init__(self, cause: str) -> None:
-        super().__init__(f"phone was refused with cause={cause}", field="phone")
-
-
 class UserStatusChangedError(ConflictError):
     code = "user_status_changed"
 

@@ -4,10 +4,8 @@ from uuid import UUID
 from sqlalchemy import select
 
 from ciranda.database import db, lock_rows
-from ciranda.formats.mobile_number import parse_mobile_number
-from ciranda.formats.text import FormatError
 from ciranda.live_events import Topic, publish_refetch
-from ciranda.modules.users.errors import InvalidPhoneError, UserBlockedError, UserNotApprovedError
+from ciranda.modules.users.errors import UserBlockedError, UserNotApprovedError
 from ciranda.modules.users.models import User, UserStatus
 from ciranda.translations import Language
 
@@ -30,14 +28,6 @@ def find_user_by_cpf(cpf: str) -> User | None:
     return db.session.scalar(
         select(User).where(User.cpf == cpf, User.status.in_([UserStatus.APPROVED, UserStatus.BLOCKED]))
     )
-
-
-def parse_phone(text: str) -> str:
-    """Return a typed mobile number in E.164."""
-    try:
-        return parse_mobile_number(text)
-    except FormatError as error:
-        raise InvalidPhoneError(error.code) from error
 
 
 def update_profile(user: User, *, address: dict[str, Any] | None, language: Language | None) -> None:
