@@ -34,7 +34,9 @@ def generate_phone() -> str:
     return f"+552199{secrets.randbelow(10**7):07}"
 
 
-def register_user(name: str, phone: str, cpf: str, city: str = "São Paulo", state: str = "SP") -> User:
+def register_user(
+    name: str, phone: str, cpf: str, city: str = "São Paulo", state: str = "SP", *, is_recycled_number: bool = False
+) -> User:
     address = {
         "postal_code": "05435000",
         "street": "Rua Harmonia",
@@ -45,7 +47,7 @@ def register_user(name: str, phone: str, cpf: str, city: str = "São Paulo", sta
         "state": state,
     }
     application = Application(PersonalData(name, cpf, BIRTH_DATE, address), TEST_PIN, draw_identity_photos(name, cpf))
-    user = registration.register_user(phone, application)
+    user = registration.register_user(phone, application, is_recycled_number=is_recycled_number)
     db.session.commit()
     return user
 
