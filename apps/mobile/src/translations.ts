@@ -1,4 +1,5 @@
 import auth from '@/features/auth/locales';
+import cards from '@/features/cards/locales';
 import chat from '@/features/chat/locales';
 import bills from '@/features/bills/locales';
 import home from '@/features/home/locales';
@@ -7,9 +8,11 @@ import profile from '@/features/profile/locales';
 import receipt from '@/features/receipt/locales';
 import shell from '@/features/shell/locales';
 import statement from '@/features/statement/locales';
+import subAccounts from '@/features/sub-accounts/locales';
 import withdrawals from '@/features/withdrawals/locales';
 import accountNames from '@/shared/accounts/locales';
 import address from '@/shared/address/locales';
+import cardNames from '@/shared/cards/locales';
 import ui from '@/shared/components/ui/locales';
 import common from '@/shared/i18n/locales';
 import oneTimeCode from '@/shared/one-time-code/locales';
@@ -25,6 +28,8 @@ export const translations = {
   auth,
   chat,
   bills,
+  cardNames,
+  cards,
   common,
   home,
   notifications,
@@ -36,6 +41,7 @@ export const translations = {
   session,
   shell,
   statement,
+  subAccounts,
   transactions,
   ui,
   withdrawals,

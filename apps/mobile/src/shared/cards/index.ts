@@ -1,12 +1,5 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
-
-import { api, type Schemas } from '@/shared/api';
-
-export type PaymentCard = Schemas['CardResponse'];
-
-export const cardListQuery = queryOptions({ queryKey: ['cards'], queryFn: () => api.get('/cards') });
-
-/** The user's cards that are not cancelled, oldest first. */
-export function useCards() {
-  return useQuery({ ...cardListQuery, select: ({ items }) => items });
-}
+export * from './card-gradients';
+export * from './card-row';
+export * from './holder-name';
+export * from './queries';
+export * from './use-card-name';

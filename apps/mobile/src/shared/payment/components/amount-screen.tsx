@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Button, LargeAmount, Screen, Text } from '@/shared/components/ui';
+import { Banner, Button, Chip, LargeAmount, Screen, Text } from '@/shared/components/ui';
 import { formatMoney } from '@/shared/lib/money';
 import { type RestrictionReason, useMoneyRestriction } from '@/shared/session';
 
@@ -28,6 +28,8 @@ export interface AmountScreenProps {
   initialSourceAccountId?: string;
   /** "fixed" removes the choice of account; "none" also removes the balance check. */
   source?: 'selectable' | 'fixed' | 'none';
+  /** An amount that one tap fills in. */
+  suggestion?: { label: string; amountCents: number };
   hasNote?: boolean;
   initialNote?: string;
   /** Returns why the amount cannot be used. */
@@ -42,7 +44,7 @@ export interface AmountScreenProps {
 }
 
 export function AmountScreen(props: AmountScreenProps) {
-  const { fixedAmountCents, source = 'selectable' } = props;
+  const { fixedAmountCents, suggestion, source = 'selectable' } = props;
   const { t } = useTranslation(['payment', 'common']);
   const [typedCents, setTypedCents] = useState(props.initialAmountCents ?? 0);
   const [note, setNote] = useState(props.initialNote ?? '');
@@ -95,6 +97,7 @@ export function AmountScreen(props: AmountScreenProps) {
         ) : null}
         <View className="mt-1.5 max-w-full flex-row flex-wrap justify-center gap-x-2">
           {source === 'selectable' && <SourceAccountChip accountId={sourceAccountId} onChange={setSourceAccountId} />}
+          {suggestion && <Chip label={suggestion.label} onPress={() => setTypedCents(suggestion.amountCents)} />}
           {props.hasNote && <NoteChip note={note} onChange={setNote} />}
         </View>
       </View>

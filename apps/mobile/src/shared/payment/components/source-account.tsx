@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ACCOUNT_ICONS, useAccountName } from '@/shared/accounts';
+import { type Account, ACCOUNT_ICONS, useAccountName } from '@/shared/accounts';
 import { Chip, ListRow, OptionList, Sheet } from '@/shared/components/ui';
 import { formatMoney } from '@/shared/lib/money';
 
@@ -11,12 +11,16 @@ interface SourceAccountProps {
   /** The main account when undefined. */
   accountId: string | undefined;
   onChange: (accountId: string) => void;
+  /** The accounts to choose from; all of the user's by default. */
+  accounts?: Account[];
+  title?: string;
 }
 
-function useSourceAccountPicker({ accountId, onChange }: SourceAccountProps) {
+function useSourceAccountPicker({ accountId, onChange, ...props }: SourceAccountProps) {
   const { t } = useTranslation('payment');
   const getAccountName = useAccountName();
-  const { accounts, account } = useSourceAccount(accountId);
+  const { accounts: allAccounts, account } = useSourceAccount(accountId);
+  const { accounts = allAccounts, title = t('chooseSource') } = props;
   const [isOpen, setIsOpen] = useState(false);
 
   const options = accounts.map((candidate) => ({
@@ -35,8 +39,8 @@ function useSourceAccountPicker({ accountId, onChange }: SourceAccountProps) {
     selectedOption: options.find(({ value }) => value === account?.id),
     openSheet: accounts.length > 1 ? () => setIsOpen(true) : undefined,
     sheet: (
-      <Sheet isOpen={isOpen} title={t('chooseSource')} onClose={() => setIsOpen(false)}>
-        <OptionList label={t('chooseSource')} options={options} value={account?.id} onChange={selectAccount} />
+      <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>
+        <OptionList label={title} options={options} value={account?.id} onChange={selectAccount} />
       </Sheet>
     ),
   };

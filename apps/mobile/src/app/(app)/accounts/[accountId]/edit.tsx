@@ -1,0 +1,1 @@
+export { EditSubAccountScreen as default } from '@/features/sub-accounts/screens/edit-sub-account-screen';

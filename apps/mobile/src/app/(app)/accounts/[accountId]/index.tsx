@@ -1,0 +1,1 @@
+export { SubAccountScreen as default } from '@/features/sub-accounts/screens/sub-account-screen';

@@ -1,0 +1,1 @@
+export { ActivateCardScreen as default } from '@/features/cards/screens/activate-card-screen';

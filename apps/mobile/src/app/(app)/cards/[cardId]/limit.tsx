@@ -1,0 +1,1 @@
+export { CardLimitScreen as default } from '@/features/cards/screens/card-limit-screen';

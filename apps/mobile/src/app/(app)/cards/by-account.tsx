@@ -1,0 +1,1 @@
+export { CardsByAccountScreen as default } from '@/features/cards/screens/cards-by-account-screen';
