@@ -52,6 +52,7 @@ NAVIGATION: dict[str, list[NavigationItem]] = {
         NavigationItem("Lojas", "store", "console_merchants.list_merchants", select_pending_merchants),
     ],
     "Administração": [
+        NavigationItem("Configurações", "settings", "console_settings.edit_settings"),
         NavigationItem("Auditoria", "scroll-text", "console_audit.list_entries"),
     ],
 }

@@ -7,6 +7,7 @@ from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.notifications.alerts import send_notification_by_mail
 from ciranda.modules.notifications.models import SubjectType
 from ciranda.modules.notifications.service import notify_user
+from ciranda.modules.peer_support.requests import cancel_open_request
 from ciranda.modules.pix.charge_cancellation import cancel_open_charges
 from ciranda.modules.transfers.money_requests import cancel_open_money_requests
 from ciranda.modules.users.errors import UserStatusChangedError
@@ -20,6 +21,10 @@ def block_user(user_id: UUID, reason: str) -> User:
     user = change_status(user_id, UserStatus.APPROVED, UserStatus.BLOCKED)
     user.block_reason = reason
     send_notification_by_mail(notify_user(user.id, "account_blocked", SubjectType.PROFILE, reason=reason))
+    db.session.commit()
+
+    # It locks the supporters' accounts, so it commits before any other account is locked.
+    cancel_open_request(user.id)
     db.session.commit()
 
     cancel_open_charges(user.id)

@@ -12,6 +12,7 @@ from ciranda.modules.cards.service import cancel_cards
 from ciranda.modules.cards.shortfalls import sum_shortfalls
 from ciranda.modules.contacts.service import delete_contacts_of
 from ciranda.modules.notifications.alerts import send_mail
+from ciranda.modules.peer_support.obligations import get_open_request_cents, sum_lent_cents, sum_owed_cents
 from ciranda.modules.pix.keys import remove_keys
 from ciranda.modules.registration.service import withdraw_pending_registration
 from ciranda.modules.transfers.money_requests import cancel_open_money_requests
@@ -38,6 +39,9 @@ def list_blockers(user: User) -> list[ClosureBlocker]:
         "balance_left": sum(account.available_cents for account in accounts),
         "funds_held": sum(account.held_cents for account in accounts),
         "card_shortfall": sum_shortfalls(user.id),
+        "support_request_open": get_open_request_cents(user.id),
+        "support_owed": sum_owed_cents(user.id),
+        "support_lent": sum_lent_cents(user.id),
     }
     return [ClosureBlocker(code, {"amount_cents": cents}) for code, cents in amounts_by_code.items() if cents > 0]
 
