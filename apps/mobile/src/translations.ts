@@ -7,6 +7,7 @@ import notifications from '@/features/notifications/locales';
 import profile from '@/features/profile/locales';
 import receipt from '@/features/receipt/locales';
 import shell from '@/features/shell/locales';
+import support from '@/features/support/locales';
 import statement from '@/features/statement/locales';
 import subAccounts from '@/features/sub-accounts/locales';
 import withdrawals from '@/features/withdrawals/locales';
@@ -40,6 +41,7 @@ export const translations = {
   receipt,
   session,
   shell,
+  support,
   statement,
   subAccounts,
   transactions,

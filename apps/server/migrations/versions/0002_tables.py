@@ -111,6 +111,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pix_reconciliation_checkpoints")),
     )
     op.create_table(
+        "savings_yields",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("monthly_rate", sa.Numeric(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_savings_yields")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -716,12 +723,110 @@ def upgrade() -> None:
         postgresql_where=sa.text("number IS NULL"),
     )
     op.create_table(
+        "support_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("escrow_account_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("funded_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "remaining_cents",
+            sa.BigInteger(),
+            sa.Computed("amount_cents - funded_cents", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("installment_count", sa.BigInteger(), nullable=False),
+        sa.Column("monthly_rate", sa.Numeric(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column("allows_salary_debit", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "funded",
+                "active",
+                "late",
+                "repaid",
+                "cancelled",
+                name="supportrequeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_late_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "0 <= funded_cents AND funded_cents <= amount_cents", name=op.f("ck_support_requests_funded_within_amount")
+        ),
+        sa.ForeignKeyConstraint(
+            ["escrow_account_id"], ["accounts.id"], name=op.f("fk_support_requests_escrow_account_id")
+        ),
+        sa.ForeignKeyConstraint(["requester_id"], ["users.id"], name=op.f("fk_support_requests_requester_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_requests")),
+    )
+    op.create_index(
+        op.f("ix_support_requests_expires_at_id"),
+        "support_requests",
+        ["expires_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_support_requests_monthly_rate_id"),
+        "support_requests",
+        ["monthly_rate", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_support_requests_remaining_cents_id"),
+        "support_requests",
+        ["remaining_cents", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(op.f("ix_support_requests_requester_id"), "support_requests", ["requester_id"], unique=False)
+    op.create_index(
+        "ix_support_requests_running",
+        "support_requests",
+        ["requester_id"],
+        unique=True,
+        postgresql_where=sa.text("status NOT IN ('repaid', 'cancelled')"),
+    )
+    op.create_table(
         "favorite_merchants",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("merchant_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(["merchant_id"], ["merchants.id"], name=op.f("fk_favorite_merchants_merchant_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_favorite_merchants_user_id")),
         sa.PrimaryKeyConstraint("user_id", "merchant_id", name=op.f("pk_favorite_merchants")),
+    )
+    op.create_table(
+        "installments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.BigInteger(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("principal_cents", sa.BigInteger(), nullable=False),
+        sa.Column("opening_balance_cents", sa.BigInteger(), nullable=False),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("debit_failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("late_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["request_id"], ["support_requests.id"], name=op.f("fk_installments_request_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_installments")),
+        sa.UniqueConstraint("request_id", "number", name=op.f("uq_installments_request_id_number")),
+    )
+    op.create_index(
+        op.f("ix_installments_due_date"),
+        "installments",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("paid_at IS NULL"),
     )
     op.create_table(
         "salary_deposits",
@@ -735,6 +840,29 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_salary_deposits")),
         sa.UniqueConstraint("event_id", name=op.f("uq_salary_deposits_event_id")),
+    )
+    op.create_table(
+        "support_shares",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.Column("supporter_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("transfer_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("returned_cents", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_support_shares_account_id")),
+        sa.ForeignKeyConstraint(["request_id"], ["support_requests.id"], name=op.f("fk_support_shares_request_id")),
+        sa.ForeignKeyConstraint(["supporter_id"], ["users.id"], name=op.f("fk_support_shares_supporter_id")),
+        sa.ForeignKeyConstraint(["transfer_id"], ["ledger_transfers.id"], name=op.f("fk_support_shares_transfer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_shares")),
+    )
+    op.create_index(op.f("ix_support_shares_request_id"), "support_shares", ["request_id"], unique=False)
+    op.create_index(
+        op.f("ix_support_shares_supporter_id_created_at_id"),
+        "support_shares",
+        ["supporter_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "transactions",
@@ -964,6 +1092,18 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("waiting_since IS NOT NULL"),
     )
+    op.create_table(
+        "installment_parts",
+        sa.Column("installment_id", sa.Uuid(), nullable=False),
+        sa.Column("share_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["installment_id"], ["installments.id"], name=op.f("fk_installment_parts_installment_id")
+        ),
+        sa.ForeignKeyConstraint(["share_id"], ["support_shares.id"], name=op.f("fk_installment_parts_share_id")),
+        sa.PrimaryKeyConstraint("installment_id", "share_id", name=op.f("pk_installment_parts")),
+    )
+    op.create_index(op.f("ix_installment_parts_share_id"), "installment_parts", ["share_id"], unique=False)
     op.create_table(
         "merchant_payments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1451,6 +1591,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_merchant_payments_payer_id_created_at"), table_name="merchant_payments")
     op.drop_index(op.f("ix_merchant_payments_merchant_id_created_at_id"), table_name="merchant_payments")
     op.drop_table("merchant_payments")
+    op.drop_index(op.f("ix_installment_parts_share_id"), table_name="installment_parts")
+    op.drop_table("installment_parts")
     op.drop_index(
         op.f("ix_chat_threads_waiting_since_id"),
         table_name="chat_threads",
@@ -1476,8 +1618,37 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_transactions_owner_id_created_at_id"), table_name="transactions")
     op.drop_index(op.f("ix_transactions_account_id_created_at_id"), table_name="transactions")
     op.drop_table("transactions")
+    op.drop_index(op.f("ix_support_shares_supporter_id_created_at_id"), table_name="support_shares")
+    op.drop_index(op.f("ix_support_shares_request_id"), table_name="support_shares")
+    op.drop_table("support_shares")
     op.drop_table("salary_deposits")
+    op.drop_index(
+        op.f("ix_installments_due_date"), table_name="installments", postgresql_where=sa.text("paid_at IS NULL")
+    )
+    op.drop_table("installments")
     op.drop_table("favorite_merchants")
+    op.drop_index(
+        "ix_support_requests_running",
+        table_name="support_requests",
+        postgresql_where=sa.text("status NOT IN ('repaid', 'cancelled')"),
+    )
+    op.drop_index(op.f("ix_support_requests_requester_id"), table_name="support_requests")
+    op.drop_index(
+        op.f("ix_support_requests_remaining_cents_id"),
+        table_name="support_requests",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_index(
+        op.f("ix_support_requests_monthly_rate_id"),
+        table_name="support_requests",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_index(
+        op.f("ix_support_requests_expires_at_id"),
+        table_name="support_requests",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.drop_table("support_requests")
     op.drop_index(
         "ix_salary_accounts_unopened", table_name="salary_accounts", postgresql_where=sa.text("number IS NULL")
     )
@@ -1563,6 +1734,7 @@ def downgrade() -> None:
         op.f("ix_users_cpf"), table_name="users", postgresql_where=sa.text("status IN ('approved', 'blocked')")
     )
     op.drop_table("users")
+    op.drop_table("savings_yields")
     op.drop_table("pix_reconciliation_checkpoints")
     op.drop_index(op.f("ix_outbox_messages_recipient_kind_created_at"), table_name="outbox_messages")
     op.drop_index(

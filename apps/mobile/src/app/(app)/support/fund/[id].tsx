@@ -1,0 +1,1 @@
+export { FundScreen as default } from '@/features/support/screens/fund-screen';

@@ -1,0 +1,1 @@
+export { RequestHistoryScreen as default } from '@/features/support/screens/request-history-screen';

@@ -1,0 +1,1 @@
+export { RequestReviewScreen as default } from '@/features/support/screens/request-review-screen';
