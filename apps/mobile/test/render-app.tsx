@@ -60,6 +60,13 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await act(async () => fireEvent.press(button));
 }
 
+export async function fillFields(valuesByLabel: Record<string, string>): Promise<void> {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    const field = await screen.findByLabelText(label);
+    await act(async () => fireEvent.changeText(field, value));
+  }
+}
+
 /** Starts the app from what the device has stored, as a cold start does. */
 export async function launchApp(services: Services, { route = '/', routes = {} }: RenderAppOptions = {}) {
   jest.useFakeTimers();

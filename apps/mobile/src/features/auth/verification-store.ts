@@ -3,9 +3,7 @@ import { create } from 'zustand';
 import type { Schemas } from '@/shared/api';
 
 /** Proof that the user received an SMS at `phone`. It is never written to storage. */
-export interface Verification extends Readonly<Schemas['VerificationResponse']> {
-  phone: string;
-}
+export type Verification = Schemas['VerificationResponse'] & { phone: string };
 
 const useVerificationStore = create<{ verification: Verification | null }>(() => ({ verification: null }));
 

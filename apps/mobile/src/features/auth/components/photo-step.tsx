@@ -66,7 +66,7 @@ export function PhotoStep({ name, onContinue, ...frame }: PhotoStepProps) {
   const footer =
     photo && !fieldState.error ? (
       <>
-        <Button label={t('photo.use')} onPress={onContinue} />
+        <Button key="use" label={t('photo.use')} onPress={onContinue} />
         <Button {...captureButton} variant="text" />
       </>
     ) : (

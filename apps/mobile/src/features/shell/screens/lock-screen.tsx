@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { useServices } from '@/services';
-import { BrandMark, Button, Screen, Text } from '@/shared/components/ui';
+import { Banner, BrandMark, Button, Screen, Text } from '@/shared/components/ui';
 import { signOut, useSessionStore } from '@/shared/session';
 
 function useUnlock() {
@@ -22,10 +22,27 @@ function useUnlock() {
   });
 }
 
-export function LockScreen() {
-  const { t } = useTranslation(['shell', 'common', 'session']);
-  const { mutate: unlock, isIdle, isPending } = useUnlock();
+/** A sheet cannot open over the lock, so the sign-out is confirmed in the footer. */
+function SignOutConfirmation({ onCancel }: { onCancel: () => void }) {
+  const { t } = useTranslation(['session', 'common']);
   const unsentMessageCount = useSessionStore((state) => state.unsentMessageCount);
+  const { mutate, isPending } = useMutation({ mutationFn: signOut });
+
+  return (
+    <>
+      {unsentMessageCount > 0 && <Banner message={t('signOut.unsentMessages', { count: unsentMessageCount })} />}
+      <Text color="mutedText" className="mb-2 text-center">
+        {t('signOut.description')}
+      </Text>
+      <Button label={t('signOut.confirm')} variant="danger" isLoading={isPending} onPress={() => mutate()} />
+      <Button label={t('common:actions.cancel')} variant="text" onPress={onCancel} />
+    </>
+  );
+}
+
+export function LockScreen() {
+  const { t } = useTranslation(['shell', 'session']);
+  const { mutate: unlock, isIdle, isPending } = useUnlock();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   useEffect(() => {
@@ -33,16 +50,8 @@ export function LockScreen() {
     unlock();
   }, [unlock]);
 
-  // A sheet cannot open over the lock, so the sign-out is confirmed in place.
   const footer = isConfirmingSignOut ? (
-    <>
-      <Text color="mutedText" className="mb-2 text-center">
-        {t('session:signOut.description')}
-        {unsentMessageCount > 0 && ` ${t('session:signOut.unsentMessages', { count: unsentMessageCount })}`}
-      </Text>
-      <Button label={t('session:signOut.confirm')} variant="danger" onPress={() => void signOut()} />
-      <Button label={t('common:actions.cancel')} variant="text" onPress={() => setIsConfirmingSignOut(false)} />
-    </>
+    <SignOutConfirmation onCancel={() => setIsConfirmingSignOut(false)} />
   ) : (
     <>
       <Button label={t('lock.unlock')} icon={LockOpen} isLoading={isIdle || isPending} onPress={() => unlock()} />
