@@ -74,6 +74,8 @@ class LedgerTransfer(Entity):
     status: Mapped[TransferStatus]
     # The transfer that this one refunds or reverses.
     original_transfer_id: Mapped[UUID | None] = mapped_column(ForeignKey("ledger_transfers.id"))
+    # The closed account that the credit was addressed to, when it went to a parent or the suspense account instead.
+    closed_account_id: Mapped[UUID | None] = mapped_column(ForeignKey("accounts.id"))
     resolved_at: Mapped[datetime | None]
 
 

@@ -142,6 +142,7 @@ def require_funds(account: Account, amount_cents: int) -> None:
 
 def add_transfer(instruction: TransferInstruction, destination_id: UUID, status: TransferStatus) -> LedgerTransfer:
     current_time = get_current_time()
+    is_redirected = destination_id != instruction.destination_account_id
     transfer = LedgerTransfer(
         id=generate_id(),
         created_at=current_time,
@@ -150,6 +151,7 @@ def add_transfer(instruction: TransferInstruction, destination_id: UUID, status:
         amount_cents=instruction.amount_cents,
         status=status,
         original_transfer_id=instruction.original_transfer_id,
+        closed_account_id=instruction.destination_account_id if is_redirected else None,
         resolved_at=None if status is TransferStatus.PENDING else current_time,
     )
     db.session.add(transfer)

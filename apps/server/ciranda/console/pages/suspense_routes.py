@@ -7,7 +7,6 @@ from sqlalchemy import select
 
 from ciranda import ledger
 from ciranda.console.blueprints import create_console_blueprint
-from ciranda.console.labels import get_label
 from ciranda.console.pagination import paginate
 from ciranda.console.suspense import select_suspense_credits
 from ciranda.database import db
@@ -32,12 +31,16 @@ def list_credits() -> str:
         "console/suspense/list.html",
         page=page,
         balance_cents=ledger.compute_available_cents(ledger.SystemAccount.SUSPENSE.id),
-        source_names=fetch_account_names([transfer.source_account_id for transfer in page.items]),
+        owners=fetch_account_owners(page.items),
+        system_account_names=SYSTEM_ACCOUNT_NAMES,
     )
 
 
-def fetch_account_names(account_ids: list[UUID]) -> dict[UUID, str]:
+def fetch_account_owners(transfers: list[LedgerTransfer]) -> dict[UUID, User]:
+    """Return the owner of each source and closed account that has one, by account id."""
+    account_ids = [transfer.source_account_id for transfer in transfers]
+    closed_account_ids = [transfer.closed_account_id for transfer in transfers]
     rows = db.session.execute(
-        select(Account.id, Account.kind, User.name).outerjoin(User).where(Account.id.in_(account_ids))
+        select(Account.id, User).join(User).where(Account.id.in_([*account_ids, *closed_account_ids]))
     )
-    return {account_id: owner_name or get_label(kind) for account_id, kind, owner_name in rows} | SYSTEM_ACCOUNT_NAMES
+    return dict(rows.all())

@@ -6,11 +6,22 @@
   {{ console.stat("Saldo", balance_cents|money, "Dinheiro que chegou para contas já encerradas e ainda pertence aos titulares.") }}
 
   {% if page.items %}
-    {% call ui.table(["Origem", "Identificador", "Quando", "Valor"], numeric=["Valor"]) %}
+    {% call ui.table(["Titular", "Origem", "Quando", "Valor"], numeric=["Valor"]) %}
       {% for transfer in page.items %}
+        {% set holder = owners.get(transfer.closed_account_id) %}
+        {% set sender = owners.get(transfer.source_account_id) %}
         <tr>
-          <td><strong>{{ source_names[transfer.source_account_id] }}</strong></td>
-          <td class="caption"><code>{{ transfer.id }}</code></td>
+          <td>
+            {% if holder %}
+              {{ console.person(holder.name, holder.cpf|masked_cpf, url_for("console_users.show_user", user_id=holder.id)) }}
+            {% else %}
+              <span class="muted">Sem titular</span>
+            {% endif %}
+          </td>
+          <td>
+            {{ sender.name if sender else system_account_names.get(transfer.source_account_id, "Loja ou apoio") }}
+            <p class="caption"><code>{{ transfer.id }}</code></p>
+          </td>
           <td class="muted nowrap">{{ transfer.created_at|datetime }}</td>
           <td class="numeric"><strong>{{ transfer.amount_cents|money }}</strong></td>
         </tr>
