@@ -1,4 +1,5 @@
 import { capture } from '../support/capture';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 
 const MARINA_PHONE = '+5511987654321';
@@ -36,8 +37,9 @@ test('first conversation, refused and offline', async ({ page, context, simulato
   await capture(page, 'new');
 
   const composer = page.getByRole('textbox', { name: 'Mensagem' });
-  // The server refuses a NUL character.
-  await composer.fill('Recebi um SMS estranho pedindo minha senha.\0');
+  const refusal = { code: 'chat_too_many_open_threads', message: 'Você já tem muitas conversas abertas.', details: {} };
+  await page.route(`${API_URL}/chat`, (route) => route.fulfill({ status: 409, json: refusal }));
+  await composer.fill('Recebi um SMS estranho pedindo minha senha.');
   await page.getByRole('button', { name: 'Enviar' }).click();
   await expect(page.getByText(/^Não enviada\./)).toBeVisible();
   await context.setOffline(true);

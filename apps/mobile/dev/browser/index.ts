@@ -15,6 +15,9 @@ import { sharing } from './sharing';
 // Screenshots switch the language in place, without leaving the screen.
 addEventListener('ciranda:language', (event) => setLanguage((event as CustomEvent<Language>).detail));
 
+// A phone's multiline input grows with its text, where a browser's has two fixed rows.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
+
 const resolveImmediately = () => Promise.resolve();
 
 export function createServices(): Services {

@@ -1,9 +1,11 @@
 """What the registration and recovery pages share."""
 
+from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from flask import Response, request
-from sqlalchemy import Select, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm.interfaces import ORMOption
 
 from ciranda.console.audit import find_latest_audit_entry, record_audit_entry
@@ -13,6 +15,7 @@ from ciranda.console.pagination import paginate
 from ciranda.database import db
 from ciranda.errors import NotFoundError
 from ciranda.formats.mobile_number import mask_mobile_number
+from ciranda.modules.auth.models import DeviceSession
 from ciranda.modules.registration.models import IdentityImage, IdentityReview, ReviewStatus
 from ciranda.modules.registration.reviews import ReviewT
 from ciranda.modules.users.models import User
@@ -25,6 +28,14 @@ DECISION_ACTIONS = (
     AuditAction.RECOVERY_APPROVED,
     AuditAction.RECOVERY_REJECTED,
 )
+
+
+@dataclass(frozen=True)
+class PhoneConflict:
+    """The account that would lose its number on approval."""
+
+    holder: User
+    last_seen_at: datetime | None
 
 
 class RejectionForm(ConsoleForm):
@@ -50,17 +61,20 @@ def find_decision_entry(review: IdentityReview) -> AuditEntry | None:
     return find_latest_audit_entry(review.id, *DECISION_ACTIONS)
 
 
-def find_other_phone_holder(review: IdentityReview, user: User | None) -> User | None:
-    """Return the account that would lose the number if `review` were approved for `user`."""
+def find_phone_conflict(review: IdentityReview, user: User | None) -> PhoneConflict | None:
     holder = find_user_by_phone(review.phone)
-    return None if holder is user else holder
+    if holder is None or holder is user:
+        return None
+    last_seen_statement = select(func.max(DeviceSession.last_seen_at)).where(DeviceSession.user_id == holder.id)
+    return PhoneConflict(holder, db.session.scalar(last_seen_statement))
 
 
 def record_phone_detachment(review: IdentityReview, user: User | None) -> bool:
     """Audit the detachment and return True, if the operator confirmed it for the account that holds the number now."""
-    holder = find_other_phone_holder(review, user)
-    if holder is None or request.form.get("detach_user_id") != str(holder.id):
+    conflict = find_phone_conflict(review, user)
+    if conflict is None or request.form.get("detach_user_id") != str(conflict.holder.id):
         return False
+    holder = conflict.holder
     record_audit_entry(AuditAction.PHONE_DETACHED, holder.id, f"{holder.name}: {mask_mobile_number(review.phone)}")
     return True
 

@@ -2,7 +2,7 @@
 
 from http import HTTPStatus
 
-from flask import Blueprint, abort, flash, redirect, render_template, request, session, url_for
+from flask import Blueprint, abort, current_app, flash, redirect, render_template, request, session, url_for
 from flask.typing import ResponseReturnValue
 from flask_login import current_user
 from wtforms import EmailField, PasswordField, StringField
@@ -93,6 +93,9 @@ def get_waiting_counts() -> ResponseReturnValue:
 
 
 @blueprint.get("/<path:_unknown_path>")
-def refuse_unknown_page(_unknown_path: str) -> ResponseReturnValue:
-    """Answer with the console's page instead of the API's JSON error."""
-    abort(HTTPStatus.NOT_FOUND)
+def handle_unknown_page(_unknown_path: str) -> ResponseReturnValue:
+    """Answer with the console's error page instead of the API's JSON error."""
+    if not current_app.url_map.bind_to_environ(request.environ).test(method="POST"):
+        abort(HTTPStatus.NOT_FOUND)
+    # A form with errors is rendered at its POST-only action. A GET of that URL leads to the page that has the form.
+    return redirect(request.path.rpartition("/")[0])

@@ -154,6 +154,7 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status IN ('approved', 'blocked')"),
     )
+    op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_users_phone"), "users", ["phone"], unique=True, postgresql_where=sa.text("is_phone_attached")
     )
@@ -586,10 +587,14 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("original_transfer_id", sa.Uuid(), nullable=True),
+        sa.Column("closed_account_id", sa.Uuid(), nullable=True),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("amount_cents > 0", name=op.f("ck_ledger_transfers_positive_amount")),
         sa.CheckConstraint(
             "source_account_id <> destination_account_id", name=op.f("ck_ledger_transfers_distinct_accounts")
+        ),
+        sa.ForeignKeyConstraint(
+            ["closed_account_id"], ["accounts.id"], name=op.f("fk_ledger_transfers_closed_account_id")
         ),
         sa.ForeignKeyConstraint(
             ["destination_account_id"], ["accounts.id"], name=op.f("fk_ledger_transfers_destination_account_id")
@@ -1730,6 +1735,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_accounts_owner_id"), table_name="accounts")
     op.drop_table("accounts")
     op.drop_index(op.f("ix_users_phone"), table_name="users", postgresql_where=sa.text("is_phone_attached"))
+    op.drop_index(op.f("ix_users_created_at_id"), table_name="users")
     op.drop_index(
         op.f("ix_users_cpf"), table_name="users", postgresql_where=sa.text("status IN ('approved', 'blocked')")
     )

@@ -70,6 +70,12 @@ def test_second_block_is_refused_without_audit_entry(console):
     assert list_audit_entries(AuditAction.USER_BLOCKED) == []
 
 
+def test_get_of_form_action_leads_to_its_page(console):
+    path = f"/console/users/{create_approved_user().id}"
+
+    assert console.get(f"{path}/block").request.path == path
+
+
 def test_unblock_restores_status(console):
     user = create_user(UserStatus.BLOCKED, block_reason="Suspeita de fraude")
 

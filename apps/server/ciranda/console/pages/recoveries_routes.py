@@ -41,7 +41,7 @@ def render_recovery(recovery: RecoveryRequest, form: reviews.RejectionForm) -> s
         review=recovery,
         form=form,
         registration=find_latest_registration(recovery.user_id) if recovery.user_id else None,
-        phone_holder=reviews.find_other_phone_holder(recovery, recovery.user),
+        phone_conflict=reviews.find_phone_conflict(recovery, recovery.user),
         decision_entry=reviews.find_decision_entry(recovery),
     )
 

@@ -37,7 +37,7 @@ def render_registration(registration: Registration, form: reviews.RejectionForm)
         review=registration,
         form=form,
         cpf_holder=None if cpf_holder is registration.user else cpf_holder,
-        phone_holder=reviews.find_other_phone_holder(registration, registration.user),
+        phone_conflict=reviews.find_phone_conflict(registration, registration.user),
         decision_entry=reviews.find_decision_entry(registration),
     )
 

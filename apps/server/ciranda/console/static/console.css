@@ -160,6 +160,9 @@
 .table tr:has(.row-link):hover > td {
   background: var(--background);
 }
+.table td.nowrap > .badge {
+  margin-left: 6px;
+}
 .table td :is(a:not(.row-link), button) {
   position: relative;
   z-index: 1;

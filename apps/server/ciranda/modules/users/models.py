@@ -24,6 +24,7 @@ class User(Entity):
         Index(None, "phone", unique=True, postgresql_where=text("is_phone_attached")),
         # An application holds no claim on its CPF, so a false one cannot block the real owner.
         Index(None, "cpf", unique=True, postgresql_where=text("status IN ('approved', 'blocked')")),
+        Index(None, "created_at", "id"),
     )
 
     name: Mapped[str]

@@ -15,6 +15,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: break-word;
+  word-spacing: 0.06em;
   -webkit-font-smoothing: antialiased;
 }
 

@@ -165,6 +165,16 @@
   resize: vertical;
 }
 
+/* The two gradients draw the arrow in the current text colour. */
+.field select {
+  padding-right: 36px;
+  background:
+    linear-gradient(45deg, transparent 50%, currentColor 50%) right 21px center / 5px 5px no-repeat,
+    linear-gradient(135deg, currentColor 50%, transparent 50%) right 16px center / 5px 5px no-repeat,
+    var(--surface);
+  appearance: none;
+}
+
 .field :focus-visible {
   border-color: var(--primary);
   outline-width: 1px;
@@ -204,6 +214,9 @@
   justify-content: space-between;
   gap: 20px;
   padding: 11px 0;
+}
+.card > .details:last-child > div:last-child {
+  padding-bottom: 0;
 }
 .details > div + div {
   border-top: 1px solid var(--border);

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addAgentReply, addChatMessage, addChatThread, chat } from '@test/fake-api/handlers/chat';
 import { advanceTime, createId, emitRefetch, fakeApi, pressButton, renderApp, setOnline } from '@test/index';
@@ -6,6 +7,8 @@ import { advanceTime, createId, emitRefetch, fakeApi, pressButton, renderApp, se
 import { createThread, getNewestMessage, renderThread, sendMessage, typeMessage } from './chat-actions';
 
 const DAY_MS = 86_400_000;
+
+afterEach(() => act(async () => focusManager.setFocused(undefined)));
 
 describe('conversation', () => {
   it('separates messages by day', async () => {
@@ -40,6 +43,18 @@ describe('conversation', () => {
 
     expect(screen.getByText('Caio · Ciranda')).toBeOnTheScreen();
     expect(thread.unreadCount).toBe(0);
+  });
+
+  it('leaves a reply unread while the app is in the background', async () => {
+    const thread = createThread();
+    await renderThread(thread);
+    act(() => focusManager.setFocused(false));
+
+    addAgentReply(thread, 'Já estou vendo.');
+    await emitRefetch('chat');
+    await screen.findByText('Já estou vendo.');
+
+    expect(thread.unreadCount).toBe(1);
   });
 
   it('finds a reply whose live event was lost', async () => {

@@ -35,7 +35,7 @@ function RefusalActions({ message }: MessageProps) {
   const { t } = useTranslation('chat');
 
   return (
-    <View className="items-end gap-1">
+    <View className="items-end gap-1.5 pb-3">
       <Text variant="caption" color="danger" role="alert" className="text-right">
         {t('message.refused')}. {message.refusalMessage}
       </Text>

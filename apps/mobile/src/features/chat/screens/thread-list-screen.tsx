@@ -29,7 +29,13 @@ export function ThreadListScreen() {
       title={t('title')}
       layout="list"
       actions={
-        <IconButton icon={Plus} variant="secondary" label={t('newThread')} onPress={() => setIsChoosingSubject(true)} />
+        <IconButton
+          icon={Plus}
+          variant="secondary"
+          className="mr-2"
+          label={t('newThread')}
+          onPress={() => setIsChoosingSubject(true)}
+        />
       }
     >
       <PaginatedList

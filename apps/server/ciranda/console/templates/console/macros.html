@@ -51,7 +51,8 @@
 
 {% macro address(value) -%}
   {{ [value.street, value.number, value.complement]|select|join(", ") }}
-  <p class="caption">{{ value.neighborhood }} · {{ value.city }}, {{ value.state }} · <span class="nowrap">{{ value.postal_code[:5] }}-{{ value.postal_code[5:] }}</span></p>
+  <p class="caption">{{ value.neighborhood }} · {{ value.city }}, {{ value.state }}</p>
+  <p class="caption">CEP {{ value.postal_code[:5] }}-{{ value.postal_code[5:] }}</p>
 {%- endmacro %}
 
 {# `status` is an enum member listed in console/labels.py. #}

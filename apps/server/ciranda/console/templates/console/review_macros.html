@@ -34,12 +34,14 @@
   </section>
 {%- endmacro %}
 
-{% macro phone_conflict(holder) -%}
+{% macro detachment_fields(conflict) -%}
+  {% set holder = conflict.holder %}
   <div class="stack stack-tight">
     {{ ui.notice("Este celular está ligado a outra conta. Pode ser um número reciclado pela operadora.", "warning") }}
     <dl class="details">
       {{ ui.detail("Conta atual", console.user_link(holder)) }}
       {{ ui.detail("Cliente desde", holder.created_at|date) }}
+      {{ ui.detail("Último acesso", conflict.last_seen_at|elapsed if conflict.last_seen_at else "Sem registro") }}
     </dl>
     <label class="checkbox">
       <input type="checkbox" name="detach_user_id" value="{{ holder.id }}" required>
@@ -49,7 +51,7 @@
 {%- endmacro %}
 
 {# `obstacle` is the reason why the review cannot be approved, if there is one. #}
-{% macro decision(review, form, phone_holder, decision_entry, reason_hint, obstacle=none) -%}
+{% macro decision(review, form, phone_conflict, decision_entry, reason_hint, obstacle=none) -%}
   <section class="card stack">
     <h2>Decisão</h2>
     {% if review.status == "pending" %}
@@ -57,7 +59,7 @@
         {{ ui.notice(obstacle, "danger") }}
       {% else %}
         {% call console.form(url_for(".approve_review", review_id=review.id)) %}
-          {% if phone_holder %}{{ phone_conflict(phone_holder) }}{% endif %}
+          {% if phone_conflict %}{{ detachment_fields(phone_conflict) }}{% endif %}
           <button class="button">{{ ui.icon("check") }}Aprovar</button>
         {% endcall %}
         <hr>

@@ -33,7 +33,7 @@
       </section>
 
       {{ reviews.decision(
-        review, form, phone_holder, decision_entry,
+        review, form, phone_conflict, decision_entry,
         reason_hint="Fica só no console. A pessoa não vê.",
         obstacle=(not user or user.status == "closed") and "Não há conta aberta com este CPF. Recuse o pedido.",
       ) }}

@@ -24,7 +24,7 @@
     </div>
 
     {{ reviews.decision(
-      review, form, phone_holder, decision_entry,
+      review, form, phone_conflict, decision_entry,
       reason_hint="A pessoa lê este texto no app e pode enviar de novo.",
       obstacle=cpf_holder and "Este CPF já tem uma conta aprovada. Recuse e indique a recuperação de conta.",
     ) }}

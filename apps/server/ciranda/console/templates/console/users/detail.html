@@ -12,6 +12,7 @@
 {% endblock %}
 
 {% block content %}
+  {% if user.block_reason %}{{ ui.notice("Motivo do bloqueio: " ~ user.block_reason, "warning") }}{% endif %}
   <div class="split">
     <section class="stack" aria-label="Extrato">{% include "console/users/statement.html" %}</section>
 
@@ -55,7 +56,6 @@
       {% elif user.status == "blocked" %}
         {% call console.form(url_for(".unblock_user", user_id=user.id), class="card stack") %}
           <h2>Desbloquear conta</h2>
-          {{ ui.notice("Bloqueada: " ~ user.block_reason, "warning") }}
           {{ console.field(form.reason, placeholder="Fica só na auditoria.") }}
           <button class="button">{{ ui.icon("lock-open") }}Desbloquear</button>
         {% endcall %}
