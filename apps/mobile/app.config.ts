@@ -6,6 +6,10 @@ const APPLICATION_ID = 'br.com.ciranda.app';
 const BRAND_COLOR = '#0a6c74';
 const { ios: usageDescriptions } = permissionTexts;
 
+// The server's `/m/` links open the app once the server publishes its association files.
+const apiUrl = process.env.API_URL;
+const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Ciranda',
   slug: 'ciranda',
@@ -18,10 +22,17 @@ const config: ExpoConfig = {
   locales: { 'pt-BR': './locales/pt-BR.json', en: './locales/en.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     infoPlist: { CFBundleAllowMixedLocalizations: true, CFBundleDevelopmentRegion: 'pt-BR' },
   },
   android: {
     package: APPLICATION_ID,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/m/' },
+    })),
     // The query cache holds balances and the statement, which must not reach a cloud backup.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
@@ -69,7 +80,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: usageDescriptions.NSFaceIDUsageDescription }],
   ],
   extra: {
-    apiUrl: process.env.API_URL,
+    apiUrl,
     bugsnag: { apiKey: process.env.BUGSNAG_API_KEY },
   },
 };

@@ -3,6 +3,7 @@ import cards from '@/features/cards/locales';
 import chat from '@/features/chat/locales';
 import bills from '@/features/bills/locales';
 import home from '@/features/home/locales';
+import merchants from '@/features/merchants/locales';
 import notifications from '@/features/notifications/locales';
 import profile from '@/features/profile/locales';
 import receipt from '@/features/receipt/locales';
@@ -33,6 +34,7 @@ export const translations = {
   cards,
   common,
   home,
+  merchants,
   notifications,
   oneTimeCode,
   payment,

@@ -1,4 +1,10 @@
-import { type BarcodeType, CameraView, Camera as ExpoCamera, scanFromURLAsync } from 'expo-camera';
+import {
+  type BarcodeScanningResult,
+  type BarcodeType,
+  CameraView,
+  Camera as ExpoCamera,
+  scanFromURLAsync,
+} from 'expo-camera';
 import { StyleSheet } from 'react-native';
 
 import type { Camera, ScannerViewProps } from '../types';
@@ -6,6 +12,12 @@ import { toPermissionState } from './permissions';
 
 // Despite its name, `itf14` reads ITF of any length on both platforms, including a boleto's 44 digits.
 const BARCODE_TYPES: BarcodeType[] = ['qr', 'itf14'];
+const BOLETO_BARCODE_LENGTH = 44;
+
+/** ITF has no length field, so a barcode that is partly in view reads as a shorter one. */
+function isCompleteRead({ type, data }: BarcodeScanningResult): boolean {
+  return type !== 'itf14' || data.length === BOLETO_BARCODE_LENGTH;
+}
 
 function ScannerView({ isTorchOn, onScan, onUnavailable }: ScannerViewProps) {
   return (
@@ -14,7 +26,7 @@ function ScannerView({ isTorchOn, onScan, onUnavailable }: ScannerViewProps) {
       facing="back"
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
-      onBarcodeScanned={({ data }) => onScan(data)}
+      onBarcodeScanned={(barcode) => isCompleteRead(barcode) && onScan(barcode.data)}
       onMountError={onUnavailable}
     />
   );

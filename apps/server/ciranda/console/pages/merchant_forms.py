@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 
-from wtforms import Field, IntegerField, SelectField, StringField
+from wtforms import Field, IntegerField, SelectChoice, SelectField, StringField
 from wtforms.validators import DataRequired, InputRequired, Length, Optional, Regexp, ValidationError
 from wtforms.widgets import HiddenInput
 
@@ -40,10 +40,12 @@ def parse_cnpj(text: str) -> str:
 class MerchantForm(ConsoleForm):
     name = StringField("Nome", [DataRequired(), Length(max=60)], description="Como os clientes conhecem a loja.")
     cnpj = StringField("CNPJ", [DataRequired(), Length(max=30), check_format(parse_cnpj)])
-    category = SelectField("Categoria", choices=[(category, get_label(category)) for category in MerchantCategory])
+    category = SelectField(
+        "Categoria", choices=[SelectChoice(category, get_label(category)) for category in MerchantCategory]
+    )
     address = StringField("Endereço", [DataRequired(), Length(max=120)])
     city = StringField("Cidade", [DataRequired(), Length(max=60)])
-    state = SelectField("Estado", choices=list(STATE_CODES), default="SP")
+    state = SelectField("Estado", choices=[SelectChoice(code) for code in STATE_CODES], default="SP")
     pix_key = StringField(
         "Chave Pix",
         [DataRequired(), Length(max=100), check_format(parse_pix_key)],
