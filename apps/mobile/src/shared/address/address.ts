@@ -43,8 +43,8 @@ export function toAddressValues(address?: Address): AddressValues {
   };
 }
 
-/** "Rua das Flores, 120, ap. 31 · Centro, Recife – PE · 50010-000" */
+/** "Rua das Flores, 120, ap. 31, Centro, Recife – PE, CEP 50010-000" */
 export function formatAddress({ street, number, complement, neighborhood, city, state, postalCode }: Address): string {
   const streetLine = [street, number, complement].filter(Boolean).join(', ');
-  return `${streetLine} · ${neighborhood}, ${city} – ${state} · ${formatCep(postalCode)}`;
+  return `${streetLine}, ${neighborhood}, ${city} – ${state}, CEP\u00a0${formatCep(postalCode)}`;
 }

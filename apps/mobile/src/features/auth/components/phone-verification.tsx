@@ -101,7 +101,7 @@ export function PhoneVerification(props: PhoneVerificationProps) {
         name="phone"
         label={t('phone.label')}
         prefix="+55"
-        placeholder="(11) 98765-4321"
+        placeholder="(00) 00000-0000"
         mask={formatPhone}
         autoFocus
         inputMode="tel"

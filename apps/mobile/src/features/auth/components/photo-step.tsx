@@ -16,8 +16,8 @@ import { Banner, Button, Icon, RingIllustration, Text } from '@/shared/component
 import type { IdentityValues } from '../schemas';
 
 const PHOTO_KINDS = {
-  documentPhoto: { camera: 'back', icon: IdCard },
-  selfie: { camera: 'front', icon: ScanFace },
+  documentPhoto: { camera: 'back', icon: IdCard, contentFit: 'contain' },
+  selfie: { camera: 'front', icon: ScanFace, contentFit: 'cover' },
 } as const;
 
 interface PhotoStepProps extends StepFrame {
@@ -44,7 +44,7 @@ export function PhotoStep({ name, onContinue, ...frame }: PhotoStepProps) {
   const { control, clearErrors } = useFormContext<IdentityValues>();
   const { field, fieldState } = useController({ control, name });
   const [isCameraUnavailable, setIsCameraUnavailable] = useState(false);
-  const { camera, icon } = PHOTO_KINDS[name];
+  const { camera, icon, contentFit } = PHOTO_KINDS[name];
   const photo = field.value;
 
   function applyResult(result: ImagePickerResult): void {
@@ -80,12 +80,12 @@ export function PhotoStep({ name, onContinue, ...frame }: PhotoStepProps) {
     <StepScreen {...frame} heading={t(`${name}.heading`)} description={t(`${name}.description`)} footer={footer}>
       {fieldState.error?.message ? <Banner tone="danger" message={fieldState.error.message} /> : null}
       {isCameraUnavailable && !photo && <Banner message={t('photo.cameraUnavailable')} />}
-      <View className="max-h-[300px] min-h-40 grow items-center justify-center overflow-hidden rounded-card border border-border bg-surface">
+      <View className="max-h-[264px] min-h-40 grow items-center justify-center overflow-hidden rounded-card border border-border bg-surface">
         {photo ? (
           <Image
             source={photo.uri}
             alt={t(`${name}.preview`)}
-            contentFit="contain"
+            contentFit={contentFit}
             cachePolicy="none"
             style={StyleSheet.absoluteFill}
           />
