@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, Query } from '@tanstack/react-query';
+import type { Query } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 
 import { getSession } from './session-store';
@@ -8,7 +8,6 @@ import { buildUserStorageKey } from './user-storage';
 
 /** Increase it when the shape of a cached response changes. */
 const CACHE_VERSION = '1';
-const MAX_STORED_PAGE_COUNT = 3;
 const MAX_CACHE_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 // Android cannot read back an entry above 2 MB, which an endless list would reach.
 const MAX_STORED_PAGE_COUNT = 3;
@@ -25,19 +24,6 @@ function shouldPersistQuery({ state, meta }: Query): boolean {
   return state.data !== undefined && isRecent && meta?.isPersisted !== false;
 }
 
-function isPagedData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
-}
-
-// Android cannot read an AsyncStorage value of more than about 2 MB.
-function limitPages(data: unknown): unknown {
-  if (!isPagedData(data)) return data;
-  return {
-    pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT),
-    pageParams: data.pageParams.slice(0, MAX_STORED_PAGE_COUNT),
-  };
-}
-
 export function createPersistOptions(userId: string): PersistQueryClientProviderProps['persistOptions'] {
   const persister = createAsyncStoragePersister({
     key: buildUserStorageKey(userId, 'queries'),
@@ -49,17 +35,12 @@ export function createPersistOptions(userId: string): PersistQueryClientProvider
         if (getSession()?.userId === userId) await AsyncStorage.setItem(key, value);
       },
     },
-    // An error loses its class in JSON, and a restored query is fetched again anyway.
     serialize: (client) => JSON.stringify(client, replaceStoredValue),
   });
   return {
     persister,
     buster: CACHE_VERSION,
     maxAge: MAX_CACHE_AGE_MS,
-    dehydrateOptions: {
-      shouldDehydrateQuery: shouldPersistQuery,
-      shouldDehydrateMutation: () => false,
-      serializeData: limitPages,
-    },
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery, shouldDehydrateMutation: () => false },
   };
 }
