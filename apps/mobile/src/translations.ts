@@ -11,6 +11,7 @@ import shell from '@/features/shell/locales';
 import support from '@/features/support/locales';
 import statement from '@/features/statement/locales';
 import subAccounts from '@/features/sub-accounts/locales';
+import transfer from '@/features/transfer/locales';
 import withdrawals from '@/features/withdrawals/locales';
 import accountNames from '@/shared/accounts/locales';
 import address from '@/shared/address/locales';
@@ -47,6 +48,7 @@ export const translations = {
   statement,
   subAccounts,
   transactions,
+  transfer,
   ui,
   withdrawals,
 };

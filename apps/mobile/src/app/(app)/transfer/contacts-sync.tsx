@@ -1,0 +1,1 @@
+export { ContactsSyncScreen as default } from '@/features/transfer/screens/contacts-sync-screen';

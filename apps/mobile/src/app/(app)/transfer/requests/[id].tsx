@@ -1,0 +1,1 @@
+export { MoneyRequestScreen as default } from '@/features/transfer/screens/money-request-screen';

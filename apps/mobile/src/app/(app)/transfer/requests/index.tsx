@@ -1,0 +1,1 @@
+export { MoneyRequestListScreen as default } from '@/features/transfer/screens/money-request-list-screen';

@@ -1,0 +1,1 @@
+export { NewMoneyRequestScreen as default } from '@/features/transfer/screens/new-money-request-screen';
