@@ -15,6 +15,8 @@ const CHROMIUM_ARGS = [
   // The cash-point map needs WebGL, also without a GPU.
   '--use-angle=swiftshader',
   '--enable-unsafe-swiftshader',
+  // Compositing every frame through SwiftShader costs ten times the CPU.
+  '--disable-gpu-compositing',
 ];
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
