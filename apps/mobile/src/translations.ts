@@ -7,6 +7,7 @@ import merchants from '@/features/merchants/locales';
 import notifications from '@/features/notifications/locales';
 import profile from '@/features/profile/locales';
 import receipt from '@/features/receipt/locales';
+import receive from '@/features/receive/locales';
 import shell from '@/features/shell/locales';
 import support from '@/features/support/locales';
 import statement from '@/features/statement/locales';
@@ -42,6 +43,7 @@ export const translations = {
   pin,
   profile,
   receipt,
+  receive,
   session,
   shell,
   support,

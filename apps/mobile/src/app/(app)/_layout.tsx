@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { ChatOutboxSender } from '@/features/chat/outbox/outbox-sender';
 import { NotificationToasts } from '@/features/notifications/components/notification-toasts';
+import { ReusableCodeLoader } from '@/features/receive/components/reusable-code-loader';
 import { SessionGate } from '@/features/shell/components/session-gate';
 import { useRemoveActiveCodeOnSignOut } from '@/features/withdrawals/api/active-code-storage';
 import { PaymentResolver } from '@/shared/payment';
@@ -18,6 +19,7 @@ export default function SignedInLayout() {
       <ChatOutboxSender />
       <NotificationToasts />
       <PaymentResolver />
+      <ReusableCodeLoader />
     </SessionGate>
   );
 }

@@ -13,6 +13,7 @@ from ciranda.errors import NotFoundError
 from ciranda.formats.tax_id import mask_tax_id
 from ciranda.ledger.models import Account, AccountKind, TransactionType
 from ciranda.live_events import Topic, publish_refetch
+from ciranda.modules.accounts.movements import build_movement_entry
 from ciranda.modules.accounts.service import get_main_account, open_account
 from ciranda.modules.notifications.models import SubjectType
 from ciranda.modules.notifications.service import notify_user
@@ -86,8 +87,7 @@ def credit_salary_deposit(event_id: str, salary_account_id: UUID, amount_cents: 
     instructions = [build_deposit_instruction(destination_id, amount_cents, employer, event_id)]
     is_moved = salary_account.is_automatic_transfer_enabled and user.status is UserStatus.APPROVED
     if is_moved:
-        salary_ledger_account = db.session.get_one(Account, destination_id)
-        instructions.append(build_move_instruction(salary_ledger_account, get_main_account(user_id), amount_cents))
+        instructions.append(build_move_instruction(user, destination_id, amount_cents))
 
     transaction_id = ledger.post_transfers(instructions)[0].credit_transaction_id
     if transaction_id is not None:
@@ -121,15 +121,12 @@ def build_deposit_instruction(
     )
 
 
-def build_move_instruction(source: Account, destination: Account, amount_cents: int) -> ledger.TransferInstruction:
-    def build_entry(counterparty: Account) -> ledger.StatementEntry:
-        details = {"counterparty_account_kind": counterparty.kind}
-        return ledger.StatementEntry(TransactionType.INTERNAL, counterparty.name, details=details)
-
+def build_move_instruction(user: User, salary_ledger_account_id: UUID, amount_cents: int) -> ledger.TransferInstruction:
+    source, destination = db.session.get_one(Account, salary_ledger_account_id), get_main_account(user.id)
     return ledger.TransferInstruction(
         source_account_id=source.id,
         destination_account_id=destination.id,
         amount_cents=amount_cents,
-        debit_entry=build_entry(destination),
-        credit_entry=build_entry(source),
+        debit_entry=build_movement_entry(user, destination),
+        credit_entry=build_movement_entry(user, source),
     )

@@ -30,6 +30,8 @@ export interface AmountScreenProps {
   source?: 'selectable' | 'fixed' | 'none';
   /** An amount that one tap fills in. */
   suggestion?: { label: string; amountCents: number };
+  /** Lets the form be submitted with zero. */
+  isAmountOptional?: boolean;
   hasNote?: boolean;
   initialNote?: string;
   /** Returns why the amount cannot be used. */
@@ -63,11 +65,12 @@ export function AmountScreen(props: AmountScreenProps) {
   }
 
   const amountError = getAmountError();
+  const isAmountMissing = amountCents === 0 && !props.isAmountOptional;
   const submitButton = (
     <Button
       label={props.submitLabel ?? t('common:actions.continue')}
       isLoading={props.isSubmitting}
-      disabledReason={restriction?.message ?? (amountCents === 0 ? t('amount.required') : amountError)}
+      disabledReason={restriction?.message ?? (isAmountMissing ? t('amount.required') : amountError)}
       onPress={() => props.onSubmit({ amountCents, note: note.trim() || undefined, sourceAccountId })}
     />
   );

@@ -1,0 +1,1 @@
+export { ChargeListScreen as default } from '@/features/receive/screens/charge-list-screen';

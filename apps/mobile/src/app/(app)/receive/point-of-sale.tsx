@@ -1,0 +1,1 @@
+export { PointOfSaleScreen as default } from '@/features/receive/screens/point-of-sale-screen';

@@ -1,0 +1,1 @@
+export { RefundScreen as default } from '@/features/receive/screens/refund-screen';

@@ -1,0 +1,172 @@
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, useWindowDimensions, View } from 'react-native';
+
+import { Banner, Button, IconButton, LargeAmount, QrCode, Screen, showToast, Text } from '@/shared/components/ui';
+import { formatTime } from '@/shared/lib/dates';
+import { formatMoney } from '@/shared/lib/money';
+import { AmountKeypad } from '@/shared/payment';
+import { useCurrentUser } from '@/shared/session';
+import { SCREEN_PADDING } from '@/shared/theme';
+
+import { useCancelCharge } from '../api/charges';
+import type { ReceivedPayment } from '../api/payments';
+import type { PointOfSale } from '../hooks/use-point-of-sale';
+import type { Sale } from '../lib/sale';
+import { LiveBadge, UnconfirmableBanner } from './code-card';
+import { PaymentConfirmation } from './payment-confirmation';
+import { TodayTotal } from './today-total';
+
+const MAX_NOTICE_COUNT = 2;
+const QR_HEIGHT_RATIO = 0.42;
+
+interface StepProps {
+  pointOfSale: PointOfSale;
+}
+
+function StepScreen({ pointOfSale, ...screenProps }: StepProps & { footer: ReactNode; children: ReactNode }) {
+  const { t } = useTranslation('receive');
+  const { isMuted, toggleMute, sale, confirmedPayment, endSale } = pointOfSale;
+  const isKeypad = !sale && !confirmedPayment;
+
+  useEffect(() => {
+    if (isKeypad) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      endSale();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isKeypad, endSale]);
+
+  return (
+    <Screen
+      title={t('pointOfSale.title')}
+      navigation={isKeypad ? 'close' : 'back'}
+      onBack={isKeypad ? undefined : endSale}
+      actions={
+        <IconButton
+          icon={isMuted ? VolumeX : Volume2}
+          label={t(isMuted ? 'pointOfSale.unmute' : 'pointOfSale.mute')}
+          onPress={toggleMute}
+        />
+      }
+      className="gap-2"
+      {...screenProps}
+    />
+  );
+}
+
+/** Payments that arrive in the middle of another sale. */
+function PaymentNotices({ pointOfSale: { otherPayments, sale } }: StepProps) {
+  const { t } = useTranslation('receive');
+  return otherPayments
+    .slice(0, MAX_NOTICE_COUNT)
+    .map(({ transactionId, amountCents, payerName, settledAt }) => (
+      <Banner
+        key={transactionId}
+        tone={sale ? 'warning' : 'success'}
+        title={t(sale ? 'pointOfSale.otherPayment' : 'pointOfSale.payment', { amount: formatMoney(amountCents) })}
+        message={`${payerName ?? t('payment.unnamedPayer')} · ${formatTime(settledAt)}`}
+      />
+    ));
+}
+
+export function KeypadStep({ pointOfSale }: StepProps) {
+  const { t } = useTranslation('receive');
+  const { activity, canConfirm, typedCents, setTypedCents, isStartingSale, startSale } = pointOfSale;
+  const label = typedCents ? t('pointOfSale.charge', { amount: formatMoney(typedCents) }) : t('pointOfSale.showCode');
+
+  return (
+    <StepScreen
+      pointOfSale={pointOfSale}
+      footer={
+        <Button
+          label={label}
+          variant={typedCents ? 'primary' : 'secondary'}
+          isLoading={isStartingSale}
+          onPress={startSale}
+        />
+      }
+    >
+      <TodayTotal activity={activity} canConfirm={canConfirm} />
+      {!canConfirm && <UnconfirmableBanner />}
+      <PaymentNotices pointOfSale={pointOfSale} />
+      <View className="grow items-center justify-center">
+        <Text variant="caption">{t('pointOfSale.amount')}</Text>
+        <LargeAmount cents={typedCents} size="large" color={typedCents ? 'text' : 'mutedText'} />
+      </View>
+      <AmountKeypad valueCents={typedCents} onChange={setTypedCents} />
+    </StepScreen>
+  );
+}
+
+export function CodeStep({ pointOfSale, sale, reusableCode }: StepProps & { sale: Sale; reusableCode: string }) {
+  const { t } = useTranslation('receive');
+  const { name } = useCurrentUser();
+  const { width, height } = useWindowDimensions();
+  const { canConfirm, endSale } = pointOfSale;
+  const cancelCharge = useCancelCharge();
+  const { amountCents, charge } = sale;
+
+  function cancelSale(chargeId: string): void {
+    cancelCharge.mutate(chargeId, {
+      onSuccess: endSale,
+      onError: (error) => showToast(error.message, { kind: 'error' }),
+    });
+  }
+
+  const footer = (
+    <>
+      <Button label={t('pointOfSale.nextSale')} variant="secondary" onPress={endSale} />
+      {charge && canConfirm && (
+        <Button
+          label={t('pointOfSale.cancelSale')}
+          variant="dangerText"
+          isLoading={cancelCharge.isPending}
+          onPress={() => cancelSale(charge.id)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <StepScreen pointOfSale={pointOfSale} footer={footer}>
+      {!canConfirm && <UnconfirmableBanner />}
+      <PaymentNotices pointOfSale={pointOfSale} />
+      <View className="grow items-center justify-center gap-3">
+        <View className="items-center">
+          {!charge && (
+            <Text color="mutedText" className="text-center">
+              {t(amountCents ? 'pointOfSale.typeThisAmount' : 'pointOfSale.typeAnyAmount')}
+            </Text>
+          )}
+          {amountCents > 0 && <LargeAmount cents={amountCents} size="large" />}
+        </View>
+        <QrCode
+          value={charge?.brCode ?? reusableCode}
+          label={t('code.label')}
+          size={Math.round(Math.min(width - 2 * SCREEN_PADDING, height * QR_HEIGHT_RATIO))}
+        />
+        <Text variant="heading" className="text-center">
+          {name}
+        </Text>
+        {canConfirm && <LiveBadge />}
+      </View>
+    </StepScreen>
+  );
+}
+
+export function ConfirmationStep({ pointOfSale, payment }: StepProps & { payment: ReceivedPayment }) {
+  const { t } = useTranslation('receive');
+  const { activity, canConfirm, otherPayments, endSale } = pointOfSale;
+
+  return (
+    <StepScreen pointOfSale={pointOfSale} footer={<Button label={t('pointOfSale.nextSale')} onPress={endSale} />}>
+      <PaymentConfirmation payment={payment} otherPayments={otherPayments}>
+        <TodayTotal activity={activity} canConfirm={canConfirm} />
+      </PaymentConfirmation>
+    </StepScreen>
+  );
+}
