@@ -38,7 +38,7 @@ export function StatusBanner() {
           tone="danger"
           icon={Lock}
           title={t('status.blocked.title')}
-          message={[blockReason, t('status.blocked.message')].filter(Boolean).join('\n')}
+          message={blockReason ?? t('status.blocked.message')}
           onPress={() => router.navigate('/chat')}
         />
       );

@@ -17,7 +17,7 @@ const SEARCH_DELAY_MS = 400;
 const buildPastTime = (dayCount: number) => new Date(Date.now() - dayCount * DAY_MS).toISOString();
 
 async function searchFor(text: string) {
-  fireEvent.changeText(screen.getByPlaceholderText('Buscar nome ou descrição'), text);
+  fireEvent.changeText(screen.getByPlaceholderText('Nome ou descrição'), text);
   await advanceTime(SEARCH_DELAY_MS);
 }
 
