@@ -4,8 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage, useIsOnline } from '@/shared/api';
+import { getErrorMessage } from '@/shared/api';
 import { Banner, Button, Chip, Sheet, showToast, Text } from '@/shared/components/ui';
+import { useOfflineReason } from '@/shared/lib/use-offline-reason';
 import { useCurrentUser } from '@/shared/session';
 
 import { useEmailStatement, useShareStatement } from '../api/queries';
@@ -22,7 +23,7 @@ export function ExportSheet({ filters, onClose }: { filters: StatementFilters; o
 
   const periods = typeof filters.period === 'string' ? BOUNDED_PERIODS : [filters.period, ...BOUNDED_PERIODS];
   const isFiltered = filters.search !== '' || countSheetFilters(filters) > 0;
-  const offlineReason = useIsOnline() ? null : t('export.offline');
+  const offlineReason = useOfflineReason();
   const error = shareStatement.error ?? emailStatement.error;
 
   const shareFile = () => {
