@@ -53,8 +53,11 @@ export function useDateFormat() {
       return getYear(input) === getYear(Date.now()) ? formatDayMonth(input) : formatDate(input);
     };
     /** "09:12" today, and "ontem" or "8 jan" before. */
-    const formatTimeOrDay = (input: DateInput) =>
-      countDaysBetween(input, Date.now()) === 0 ? formatTime(input) : formatRelativeDay(input).toLowerCase();
+    const formatTimeOrDay = (input: DateInput) => {
+      const elapsedDayCount = countDaysBetween(input, Date.now());
+      if (elapsedDayCount === 0) return formatTime(input);
+      return elapsedDayCount === 1 ? t('date.yesterday').toLowerCase() : formatRelativeDay(input);
+    };
 
     return {
       ...nameFormatters,

@@ -138,6 +138,9 @@
   min-width: 0;
   overflow-wrap: anywhere;
 }
+.table .person {
+  min-width: 190px;
+}
 .person a {
   color: var(--text);
 }

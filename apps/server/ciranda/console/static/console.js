@@ -60,6 +60,7 @@ function schedulePolling(refresh, intervalMs) {
   setTimeout(() => refresh().finally(() => schedulePolling(refresh, intervalMs)), intervalMs);
 }
 
+document.querySelector('.navigation [aria-current]')?.scrollIntoView({ block: 'nearest', inline: 'center' });
 document.addEventListener('submit', preventDoubleSubmission);
 window.addEventListener('pageshow', resetBusyForms);
 document.querySelector('[data-submit-shortcut]')?.addEventListener('keydown', submitOnShortcut);

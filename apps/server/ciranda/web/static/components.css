@@ -215,6 +215,9 @@
   gap: 20px;
   padding: 11px 0;
 }
+.card > .details:first-child > div:first-child {
+  padding-top: 0;
+}
 .card > .details:last-child > div:last-child {
   padding-bottom: 0;
 }

@@ -29,7 +29,7 @@
           {{ ui.detail("CNPJ", merchant.formatted_cnpj) }}
           {{ ui.detail("Categoria", merchant.category|label) }}
           {{ ui.detail("Endereço", merchant.address) }}
-          {{ ui.detail("Cidade", merchant.city ~ " · " ~ merchant.state) }}
+          {{ ui.detail("Cidade", merchant.city ~ ", " ~ merchant.state) }}
           {{ ui.detail("Chave Pix", merchant.pix_key) }}
         </dl>
       </section>

@@ -21,7 +21,7 @@
               <p class="caption">{{ row.transaction.counterparty_institution }}</p>
             {% endif %}
           </td>
-          <td class="numeric nowrap">{{ row.payment.created_at|elapsed }}</td>
+          <td class="numeric">{{ ui.badge(row.payment.created_at|elapsed, "warning") }}</td>
           <td class="numeric nowrap">{{ row.amount_cents|money }}</td>
         </tr>
       {% endfor %}

@@ -9,7 +9,7 @@
       {% for purchase in page.items %}
         {% set owner = purchase.card.owner %}
         <tr>
-          <td>{{ console.person(owner.name, "Cartão final " ~ purchase.card.last4) }}</td>
+          <td>{{ console.person(owner.name, "Cartão final " ~ purchase.card.last4, url_for("console_users.show_user", user_id=owner.id)) }}</td>
           <td>{{ purchase.merchant_name }}<br><span class="caption">{{ purchase.issuer_purchase_id }}</span></td>
           <td class="muted nowrap">{{ purchase.created_at|datetime }}</td>
           <td class="numeric">{{ purchase.amount_cents|money }}</td>

@@ -48,7 +48,7 @@
         {% call console.form(url_for(".block_user", user_id=user.id), class="card stack") %}
           <div class="stack stack-tight">
             <h2>Bloquear conta</h2>
-            <p class="caption">Nada mais sai da conta: saques e pedidos de apoio abertos são cancelados e o cartão é recusado. Extrato e chat continuam.</p>
+            <p class="caption">Nada mais sai da conta: saques, cobranças e pedidos de apoio abertos são cancelados e o cartão é recusado. Extrato e chat continuam.</p>
           </div>
           {{ console.field(form.reason, placeholder="A pessoa lê este texto no app.") }}
           <button class="button button-danger">{{ ui.icon("lock") }}Bloquear</button>
