@@ -74,7 +74,6 @@ export function BillLineStep({ line, error, isLookingUp, onChange, onSubmit }: B
       <TextField
         label={t('line.label')}
         value={line}
-        placeholder="00000.00000 00000.000000 00000.000000 0 00000000000000"
         hint={digitCount === 0 ? t('line.hint') : t('line.digitCount', { digitCount, lineLength })}
         error={isLineError ? error?.message : null}
         inputMode="numeric"
@@ -83,7 +82,7 @@ export function BillLineStep({ line, error, isLookingUp, onChange, onSubmit }: B
         autoFocus={line === ''}
         multiline
         maxLength={MAX_TEXT_LENGTH}
-        style={{ fontSize: 19, lineHeight: 28, fontVariant: ['tabular-nums'] }}
+        style={{ fontSize: 19, lineHeight: 28, minHeight: 108 }}
         onChangeText={changeLine}
       />
       {error && !isLineError && <LookupNotice error={error} />}

@@ -9,13 +9,13 @@ import { useDateFormat } from '@/shared/lib/use-date-format';
 import { definePaymentRequest, PaymentScreen } from '@/shared/payment';
 
 import type { BillQuote } from '../api/bill-queries';
+import { formatBoletoLine } from '../lib/boleto-line';
 
 interface BillReviewStepProps {
   quote: BillQuote;
   /** True when this quote replaced one that had expired. */
   isRefreshed: boolean;
   onQuoteExpired: () => void;
-  onBack: () => void;
 }
 
 function BillDetails({ quote, amountCents }: { quote: BillQuote; amountCents: number }) {
@@ -42,15 +42,15 @@ function BillDetails({ quote, amountCents }: { quote: BillQuote; amountCents: nu
       ))}
       <View accessible className="gap-0.5 py-2.5">
         <Text color="mutedText">{t('line.label')}</Text>
-        <Text variant="label" isTabular selectable>
-          {quote.line}
+        <Text variant="label" selectable>
+          {formatBoletoLine(quote.line)}
         </Text>
       </View>
     </View>
   );
 }
 
-export function BillReviewStep({ quote, isRefreshed, onQuoteExpired, onBack }: BillReviewStepProps) {
+export function BillReviewStep({ quote, isRefreshed, onQuoteExpired }: BillReviewStepProps) {
   const { t } = useTranslation('bills');
   const { formatDate } = useDateFormat();
   const taxIdLabel = quote.payeeTaxId?.includes('/') ? 'CNPJ' : 'CPF';
@@ -65,7 +65,6 @@ export function BillReviewStep({ quote, isRefreshed, onQuoteExpired, onBack }: B
     <PaymentScreen
       title={t('title')}
       fixedAmountCents={quote.totalCents}
-      onBack={onBack}
       onRefusal={handleRefusal}
       header={
         <>

@@ -1,7 +1,8 @@
 import { applyMask, extractDigits } from '@/shared/lib/masks';
 
-const BANK_LINE_PATTERN = '#####.##### #####.###### #####.###### # ##############';
-const UTILITY_LINE_PATTERN = '###########-# ###########-# ###########-# ###########-#';
+// The font's space is too narrow to separate long runs of digits, so groups are two spaces apart.
+const BANK_LINE_PATTERN = '#####.#####  #####.######  #####.######  #  ##############';
+const UTILITY_LINE_PATTERN = '###########-#  ###########-#  ###########-#  ###########-#';
 const UTILITY_PREFIX = '8';
 const BANK_LINE_LENGTH = 47;
 const UTILITY_LINE_LENGTH = 48;

@@ -2,15 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListSkeleton, navigateBack, Screen, Skeleton, SkeletonGroup } from '@/shared/components/ui';
+import { ListSkeleton, Screen, Skeleton, SkeletonGroup } from '@/shared/components/ui';
+import { useBackInterception } from '@/shared/lib/use-back-interception';
 
-import { useBillLookup } from '../api/bill-queries';
+import { type BillQuote, useBillLookup } from '../api/bill-queries';
 import { BillLineStep } from '../components/bill-line-step';
 import { BillReviewStep } from '../components/bill-review-step';
 import { extractBoletoLine } from '../lib/boleto-line';
-
-/** What started the current lookup. */
-type LookupSource = 'link' | 'field' | 'refresh';
 
 function ReviewSkeleton() {
   const { t } = useTranslation('bills');
@@ -28,43 +26,46 @@ function ReviewSkeleton() {
 
 export function BillScreen() {
   const linkedLine = extractBoletoLine(useLocalSearchParams<{ line?: string }>().line ?? '');
-  const [line, setLine] = useState(linkedLine);
-  const [source, setSource] = useState<LookupSource>(linkedLine ? 'link' : 'field');
+  const [editedLine, setEditedLine] = useState<string | null>(linkedLine ? null : '');
   const { data: quote, error, isPending, mutate: lookUpBill, reset } = useBillLookup();
+  // Stays on screen while it is refreshed, so that the chosen amount and account are kept.
+  const [expiredQuote, setExpiredQuote] = useState<BillQuote | null>(null);
 
   useEffect(() => {
     if (linkedLine) lookUpBill(linkedLine);
   }, [linkedLine, lookUpBill]);
 
   function editLine(newLine: string): void {
-    setSource('field');
-    setLine(newLine);
+    setEditedLine(newLine);
+    setExpiredQuote(null);
     reset();
   }
 
-  function startLookup(newSource: LookupSource, text: string): void {
-    setSource(newSource);
-    lookUpBill(text);
+  function refreshQuote(staleQuote: BillQuote): void {
+    setExpiredQuote(staleQuote);
+    lookUpBill(staleQuote.line);
   }
 
-  if (quote) {
+  const visibleQuote = quote ?? (isPending ? expiredQuote : null);
+  useBackInterception(Boolean(visibleQuote && editedLine), () => editLine(editedLine ?? ''));
+
+  if (visibleQuote) {
     return (
       <BillReviewStep
-        quote={quote}
-        isRefreshed={source === 'refresh'}
-        onQuoteExpired={() => startLookup('refresh', quote.line)}
-        onBack={linkedLine ? navigateBack : () => editLine(quote.line)}
+        quote={visibleQuote}
+        isRefreshed={expiredQuote !== null && !isPending}
+        onQuoteExpired={() => refreshQuote(visibleQuote)}
       />
     );
   }
-  if (source !== 'field' && !error) return <ReviewSkeleton />;
+  if (editedLine === null && !error) return <ReviewSkeleton />;
   return (
     <BillLineStep
-      line={line}
+      line={editedLine ?? linkedLine}
       error={error}
       isLookingUp={isPending}
       onChange={editLine}
-      onSubmit={(text) => startLookup('field', text)}
+      onSubmit={(line) => lookUpBill(line)}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { type KeyValueStorage, useServices } from '@/services';
 import { api, OUTCOME_POLL_INTERVAL_MS, queryClient, type Schemas, useApiMutation, usePagedQuery } from '@/shared/api';
+import { getSession } from '@/shared/session';
 
 import { type ActiveCode, readActiveCode, writeActiveCode } from './active-code-storage';
 
@@ -30,7 +31,8 @@ function toActiveCode({ withdrawalCode, code, serverTime }: Schemas['CurrentWith
 async function fetchCurrentWithdrawal(secureStorage: KeyValueStorage): Promise<CurrentWithdrawal> {
   const response = await api.get('/withdrawals/current');
   const activeCode = toActiveCode(response);
-  await writeActiveCode(secureStorage, activeCode);
+  // An answer that arrives after sign-out must not leave the digits on the phone.
+  if (getSession()) await writeActiveCode(secureStorage, activeCode);
   return { activeCode, latestCode: response.withdrawalCode };
 }
 

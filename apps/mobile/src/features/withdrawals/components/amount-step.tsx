@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Banner, Button, Chip, Keypad, LargeAmount, Text } from '@/shared/components/ui';
+import { Banner, Button, IconButton, Keypad, LargeAmount, Text } from '@/shared/components/ui';
 import { isToday } from '@/shared/lib/dates';
 import { formatCompactMoney, formatMoney } from '@/shared/lib/money';
 import {
@@ -16,9 +18,14 @@ import {
 import { useMoneyRestriction } from '@/shared/session';
 
 import { resetCurrentWithdrawal, type WithdrawalCode, type WithdrawalLimits } from '../api/withdrawal-queries';
-import { appendReaisDigit, findAmountProblem, listPresetAmounts, removeReaisDigit } from '../lib/withdrawal-amount';
+import { useAmountEntry } from '../hooks/use-amount-entry';
+import { findAmountProblem, listPresetAmounts } from '../lib/withdrawal-amount';
 import { NearestCashPointRow } from './nearest-cash-point-row';
+import { PresetAmounts } from './preset-amounts';
 import { WithdrawFrame } from './withdraw-frame';
+
+/** Below this height the whole keypad fits only with the map link in the header and the presets in one row. */
+const SHORT_WINDOW_HEIGHT = 800;
 
 interface AmountStepProps {
   limits: WithdrawalLimits;
@@ -35,22 +42,6 @@ function Notice({ latestCode }: Pick<AmountStepProps, 'latestCode'>) {
   return <Banner tone="neutral" icon={TimerOff} message={message} className="mb-1" />;
 }
 
-function useAmountEntry() {
-  const [entry, setEntry] = useState({ amountCents: 0, isPreset: false });
-
-  return {
-    amountCents: entry.amountCents,
-    selectPreset: (amountCents: number) => setEntry({ amountCents, isPreset: true }),
-    // A digit typed after a preset starts a new amount.
-    appendDigit: (digit: string) =>
-      setEntry(({ amountCents, isPreset }) => ({
-        amountCents: appendReaisDigit(isPreset ? 0 : amountCents, digit),
-        isPreset: false,
-      })),
-    removeDigit: () => setEntry(({ amountCents }) => ({ amountCents: removeReaisDigit(amountCents), isPreset: false })),
-  };
-}
-
 export function AmountStep({ limits, latestCode }: AmountStepProps) {
   const { t } = useTranslation(['withdrawals', 'payment']);
   const { amountCents, selectPreset, appendDigit, removeDigit } = useAmountEntry();
@@ -58,6 +49,7 @@ export function AmountStep({ limits, latestCode }: AmountStepProps) {
   const [payment, setPayment] = useState<Payment | null>(null);
   const availableCents = useSourceAccount(accountId).account?.availableCents;
   const restriction = useMoneyRestriction();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
   const ruleValues = {
     minimum: formatCompactMoney(limits.minimumCents),
@@ -82,6 +74,11 @@ export function AmountStep({ limits, latestCode }: AmountStepProps) {
 
   return (
     <WithdrawFrame
+      actions={
+        isShortWindow && (
+          <IconButton icon={MapPin} label={t('nearest.findTitle')} onPress={() => router.push('/withdraw/map')} />
+        )
+      }
       footer={
         <Button
           label={t('amount.submit')}
@@ -91,8 +88,8 @@ export function AmountStep({ limits, latestCode }: AmountStepProps) {
       }
     >
       <Notice latestCode={latestCode} />
-      <NearestCashPointRow />
-      <View className="grow items-center justify-center gap-1 py-3">
+      {!isShortWindow && <NearestCashPointRow />}
+      <View className="grow items-center justify-center gap-1 py-1">
         <LargeAmount cents={amountCents} size="large" color={amountCents === 0 ? 'mutedText' : 'text'} />
         {availableCents !== undefined && (
           <Text variant="caption">{t('payment:amount.available', { amount: formatMoney(availableCents) })}</Text>
@@ -107,17 +104,12 @@ export function AmountStep({ limits, latestCode }: AmountStepProps) {
         </Text>
         <SourceAccountChip accountId={accountId} onChange={setAccountId} />
       </View>
-      <View className="-mx-1 mb-1 flex-row flex-wrap justify-center">
-        {listPresetAmounts(limits).map((presetCents) => (
-          <Chip
-            key={presetCents}
-            label={formatCompactMoney(presetCents)}
-            isSelected={presetCents === amountCents}
-            className="min-w-[33%] px-1"
-            onPress={() => selectPreset(presetCents)}
-          />
-        ))}
-      </View>
+      <PresetAmounts
+        amountsCents={listPresetAmounts(limits)}
+        selectedCents={amountCents}
+        isSingleRow={isShortWindow}
+        onSelect={selectPreset}
+      />
       <View testID="amount-keypad">
         <Keypad onDigit={appendDigit} onBackspace={removeDigit} />
       </View>

@@ -11,6 +11,7 @@ import { useServices } from '@/services';
 import type { CashPoint } from '@/services/cash-points/cash-point';
 import {
   Badge,
+  Banner,
   Icon,
   IconButton,
   IconCircle,
@@ -97,6 +98,7 @@ export function CashPointDetails({ cashPoint, getLocalTime }: { cashPoint: CashP
 
   return (
     <ScrollView contentContainerClassName="px-5">
+      {isSample && <Banner message={t('sample.warning')} className="mb-2.5" />}
       <FactRow
         icon={MapPin}
         title={address}
@@ -110,11 +112,6 @@ export function CashPointDetails({ cashPoint, getLocalTime }: { cashPoint: CashP
         trailing={<Badge label={t(isClosed ? 'point.closed' : 'point.open')} tone={isClosed ? 'danger' : 'success'} />}
       />
       <ActivityRow cashPointId={cashPoint.id} />
-      {isSample && (
-        <Text variant="caption" color="warning" className="pt-1 text-center">
-          {t('sample.warning')}
-        </Text>
-      )}
     </ScrollView>
   );
 }

@@ -1,25 +1,26 @@
-import { router, useFocusEffect } from 'expo-router';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CashPoint } from '@/services/cash-points/cash-point';
-import { Button, IconButton, ListRow, Text } from '@/shared/components/ui';
-import { radii, useTheme } from '@/shared/theme';
+import { Button } from '@/shared/components/ui';
+import { useBackInterception } from '@/shared/lib/use-back-interception';
+import { radii } from '@/shared/theme';
 
 import { useCurrentWithdrawal } from '../api/withdrawal-queries';
 import { useLocalTime } from '../hooks/use-local-time';
 import { useMapNavigation } from '../hooks/use-map-navigation';
 import { useUserLocation } from '../hooks/use-user-location';
-import { EMPTY_FILTER, filterCashPoints } from '../lib/cash-point-filter';
+import { type CashPointFilter, EMPTY_FILTER, filterCashPoints } from '../lib/cash-point-filter';
 import { calculateDistanceMeters, findNearestCashPoints } from '../lib/nearest-cash-points';
 import { CashPointDetails, CashPointHeading } from './cash-point-details';
 import { CashPointList, CashPointListTitle } from './cash-point-list';
 import { CashPointMap } from './cash-point-map';
+import { MapControls } from './map-controls';
 import { buildMarkers } from './map-markers';
 import { MapSheet, useMapSheetHeights } from './map-sheet';
-import { MapToolbar } from './map-toolbar';
+import { MapToolbar, StatusBarScrim } from './map-toolbar';
 
 const NEAREST_POINT_COUNT = 30;
 /** Below this zoom the map's centre is not a place that the user chose. */
@@ -30,49 +31,6 @@ function WithdrawButton() {
   const { activeCode } = useCurrentWithdrawal();
   const label = t(activeCode ? 'map.showCode' : 'map.generateCode');
   return <Button label={label} onPress={() => router.dismissTo('/withdraw')} />;
-}
-
-function MapControls({ isLocating, onLocate }: { isLocating: boolean; onLocate: () => void }) {
-  const { t } = useTranslation('withdrawals');
-  const { colors } = useTheme();
-
-  return (
-    <View
-      pointerEvents="box-none"
-      className="absolute inset-x-4 flex-row items-end justify-between gap-2"
-      style={{ bottom: useMapSheetHeights().collapsedHeight + 6 }}
-    >
-      <View className="shrink rounded-full bg-surface px-2 py-0.5 opacity-90">
-        <Text variant="micro" weight="medium" color="mutedText" maxFontSizeMultiplier={1.2}>
-          {t('map.attribution')}
-        </Text>
-      </View>
-      {isLocating ? (
-        <View className="mb-1.5 h-11 w-11 justify-center rounded-full border border-border bg-surface">
-          <ActivityIndicator color={colors.primary} aria-label={t('location.locating')} />
-        </View>
-      ) : (
-        <IconButton
-          icon={LocateFixed}
-          label={t('location.action')}
-          variant="surface"
-          className="mb-1.5"
-          onPress={onLocate}
-        />
-      )}
-    </View>
-  );
-}
-
-/** Makes Android's back button call `onBack` instead of leaving the screen. */
-function useBackButton(onBack: (() => void) | null): void {
-  useFocusEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack?.();
-      return onBack !== null;
-    });
-    return () => subscription.remove();
-  });
 }
 
 function useFilteredPoints(cashPoints: CashPoint[]) {
@@ -87,7 +45,6 @@ function useFilteredPoints(cashPoints: CashPoint[]) {
 }
 
 export function CashPointExplorer({ cashPoints, initialPoint }: { cashPoints: CashPoint[]; initialPoint?: CashPoint }) {
-  const { t } = useTranslation('withdrawals');
   const { filter, setFilter, filteredPoints, getLocalTime } = useFilteredPoints(cashPoints);
   const { userLocation, isLocating, requestLocation } = useUserLocation();
   const { mapRef, camera, selection, handleCameraChange, moveTo, selectPoint, clearSelection } = useMapNavigation(
@@ -100,11 +57,16 @@ export function CashPointExplorer({ cashPoints, initialPoint }: { cashPoints: Ca
     () => findNearestCashPoints(filteredPoints, camera.center, NEAREST_POINT_COUNT),
     [filteredPoints, camera.center],
   );
-  useBackButton(selection && clearSelection);
+  useBackInterception(selection !== null && selection.cashPoint !== initialPoint, clearSelection);
 
   function showPoint(cashPoint: CashPoint | undefined): void {
     setIsExpanded(false);
     if (cashPoint) selectPoint(cashPoint);
+  }
+
+  function changeFilter(newFilter: CashPointFilter): void {
+    setFilter(newFilter);
+    clearSelection();
   }
 
   async function locateUser(): Promise<void> {
@@ -114,19 +76,9 @@ export function CashPointExplorer({ cashPoints, initialPoint }: { cashPoints: Ca
     moveTo(coordinates);
   }
 
-  const locateRow = (
-    <ListRow icon={LocateFixed} title={t('location.nearMe')} subtitle={t('location.privacy')} onPress={locateUser} />
-  );
-
   return (
     <View className="flex-1 bg-muted">
-      <MapToolbar
-        filter={filter}
-        onFilterChange={(newFilter) => {
-          setFilter(newFilter);
-          clearSelection();
-        }}
-      />
+      <MapToolbar filter={filter} onFilterChange={changeFilter} />
       {/* The sheet's list is the accessible alternative to the map. */}
       <View aria-hidden className="absolute inset-x-0 top-0" style={{ bottom: collapsedHeight - radii.sheet }}>
         <CashPointMap
@@ -139,6 +91,7 @@ export function CashPointExplorer({ cashPoints, initialPoint }: { cashPoints: Ca
           onBackgroundPress={clearSelection}
         />
       </View>
+      <StatusBarScrim />
       <MapControls isLocating={isLocating} onLocate={locateUser} />
       <MapSheet
         isExpanded={isExpanded}
@@ -164,7 +117,8 @@ export function CashPointExplorer({ cashPoints, initialPoint }: { cashPoints: Ca
             cashPoints={nearestPoints}
             origin={userLocation ?? camera.center}
             getLocalTime={getLocalTime}
-            header={camera.zoom < LOCAL_ZOOM ? locateRow : null}
+            isZoomedOut={camera.zoom < LOCAL_ZOOM}
+            onLocate={locateUser}
             onSelect={showPoint}
             onClearFilter={() => setFilter(EMPTY_FILTER)}
           />

@@ -1,7 +1,7 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '@/services';
 import type { CashPoint } from '@/services/cash-points/cash-point';
@@ -15,13 +15,16 @@ import { CATEGORY_ICONS } from './category-icons';
 
 /** Beyond this distance a street name alone does not say where the point is. */
 const SAME_CITY_DISTANCE_METERS = 15_000;
+const MIN_WIDTH_WITH_ICON = 350;
 
 interface CashPointListProps {
   cashPoints: CashPoint[];
   /** Distances are measured from here. */
   origin: Coordinates;
   getLocalTime: LocalTimeLookup;
-  header: ReactElement | null;
+  /** Offers the user's location, and names cities instead of streets. */
+  isZoomedOut: boolean;
+  onLocate: () => void;
   onSelect: (cashPoint: CashPoint) => void;
   onClearFilter: () => void;
 }
@@ -44,27 +47,30 @@ export function CashPointList({
   cashPoints,
   origin,
   getLocalTime,
-  header,
+  isZoomedOut,
+  onLocate,
   onSelect,
   onClearFilter,
 }: CashPointListProps) {
   const { t } = useTranslation('withdrawals');
   const { formatDistance, formatOpeningStatus } = useCashPointFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_WITH_ICON;
 
   function renderRow({ item: cashPoint }: { item: CashPoint }) {
     const distanceMeters = calculateDistanceMeters(origin, cashPoint);
     const status = getOpeningStatus(cashPoint, getLocalTime);
-    const isNearby = distanceMeters < SAME_CITY_DISTANCE_METERS;
+    const isNearby = !isZoomedOut && distanceMeters < SAME_CITY_DISTANCE_METERS;
 
     return (
       <ListRow
-        icon={CATEGORY_ICONS[cashPoint.category]}
+        icon={hasRoomForIcon ? CATEGORY_ICONS[cashPoint.category] : undefined}
         tone={status === 'closed' ? 'neutral' : 'primary'}
         title={cashPoint.name}
         subtitle={isNearby ? cashPoint.address : `${cashPoint.city}, ${cashPoint.state}`}
         onPress={() => onSelect(cashPoint)}
         trailing={
-          <View className="max-w-[38%] items-end">
+          <View className="max-w-[42%] items-end">
             <Text variant="label">{formatDistance(distanceMeters)}</Text>
             <Text variant="caption" color={status === 'closed' ? 'mutedText' : 'success'} className="text-right">
               {formatOpeningStatus(cashPoint, status)}
@@ -83,7 +89,16 @@ export function CashPointList({
       renderItem={renderRow}
       initialNumToRender={6}
       contentContainerClassName="px-5"
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        isZoomedOut ? (
+          <ListRow
+            icon={LocateFixed}
+            title={t('location.nearMe')}
+            subtitle={t('location.privacy')}
+            onPress={onLocate}
+          />
+        ) : null
+      }
       ListEmptyComponent={
         <EmptyState
           isCompact

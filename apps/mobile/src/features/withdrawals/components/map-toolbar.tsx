@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -5,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CASH_POINT_CATEGORIES, type CashPointCategory } from '@/services/cash-points/cash-point';
 import { Chip, IconButton, navigateBack } from '@/shared/components/ui';
+import { useTheme } from '@/shared/theme';
 
 import type { CashPointFilter } from '../lib/cash-point-filter';
 import { CATEGORY_ICONS } from './category-icons';
@@ -14,6 +16,19 @@ export const MAP_TOOLBAR_HEIGHT = 56;
 interface MapToolbarProps {
   filter: CashPointFilter;
   onFilterChange: (filter: CashPointFilter) => void;
+}
+
+/** Fades the map out at the top, which keeps the status bar legible. */
+export function StatusBarScrim() {
+  const { background } = useTheme().colors;
+  const { top } = useSafeAreaInsets();
+
+  return (
+    <LinearGradient
+      colors={[background, `${background}cc`, `${background}00`]}
+      style={{ position: 'absolute', left: 0, right: 0, height: top + MAP_TOOLBAR_HEIGHT, pointerEvents: 'none' }}
+    />
+  );
 }
 
 export function MapToolbar({ filter, onFilterChange }: MapToolbarProps) {

@@ -6,14 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '@/shared/components/ui';
 
 /** The header that every step of Withdraw shares. */
-export function WithdrawFrame(props: ComponentProps<typeof Screen>) {
+export function WithdrawFrame({ actions, ...props }: ComponentProps<typeof Screen>) {
   const { t } = useTranslation('withdrawals');
 
   return (
     <Screen
       title={t('title')}
       actions={
-        <IconButton icon={History} label={t('history.title')} onPress={() => router.push('/withdraw/history')} />
+        <>
+          {actions}
+          <IconButton icon={History} label={t('history.title')} onPress={() => router.push('/withdraw/history')} />
+        </>
       }
       {...props}
     />

@@ -2,13 +2,12 @@ import { useRef, useState } from 'react';
 
 import type { CashPoint } from '@/services/cash-points/cash-point';
 import type { Coordinates } from '@/services/location';
-import type { MapCamera, MapViewHandle } from '@/services/map/map-service';
+import { type MapCamera, type MapViewHandle, ZOOM_LIMITS } from '@/services/map/map-service';
 import { playHaptic } from '@/shared/lib/haptics';
 
 import { useStoredCamera } from '../api/map-queries';
-import { UNCLUSTERED_ZOOM } from '../map/cash-point-layers';
 
-const BRAZIL_CAMERA: MapCamera = { center: { latitude: -12.5, longitude: -53.5 }, zoom: 2.55 };
+const BRAZIL_CAMERA: MapCamera = { center: { latitude: -10.5, longitude: -53.5 }, zoom: 2.5 };
 
 interface Selection {
   cashPoint: CashPoint;
@@ -16,8 +15,8 @@ interface Selection {
   previousCenter: Coordinates;
 }
 
-function buildCloseCamera({ latitude, longitude }: Coordinates, currentZoom = 0): MapCamera {
-  return { center: { latitude, longitude }, zoom: Math.max(currentZoom, UNCLUSTERED_ZOOM) };
+function buildCloseCamera({ latitude, longitude }: Coordinates): MapCamera {
+  return { center: { latitude, longitude }, zoom: ZOOM_LIMITS.maxZoom };
 }
 
 /** The camera and the selected point. The map opens at `initialPoint`, the last position, the user, or on Brazil. */
@@ -38,7 +37,7 @@ export function useMapNavigation(initialPoint: CashPoint | undefined, userLocati
   }
 
   function moveTo(coordinates: Coordinates): void {
-    const closeCamera = buildCloseCamera(coordinates, camera.zoom);
+    const closeCamera = buildCloseCamera(coordinates);
     // The list follows at once, and also when the map itself failed to load.
     setCamera(closeCamera);
     mapRef.current?.moveCamera(closeCamera);

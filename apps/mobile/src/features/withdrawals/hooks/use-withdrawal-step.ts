@@ -6,7 +6,7 @@ import { useIsBefore } from '@/shared/lib/use-countdown';
 import { openReceipt } from '@/shared/payment';
 
 import type { ActiveCode } from '../api/active-code-storage';
-import { useCurrentWithdrawal, type WithdrawalCode } from '../api/withdrawal-queries';
+import { resetCurrentWithdrawal, useCurrentWithdrawal, type WithdrawalCode } from '../api/withdrawal-queries';
 
 export type WithdrawalStep =
   | { name: 'loading' }
@@ -42,5 +42,10 @@ export function useWithdrawalStep() {
     return isLoading || transactionId ? { name: 'loading' } : { name: 'amount', latestCode };
   }
 
-  return { step: getStep(), query, dismissExpiredCode: () => setFollowedId(null) };
+  function dismissExpiredCode(): void {
+    setFollowedId(null);
+    if (activeCode) void resetCurrentWithdrawal();
+  }
+
+  return { step: getStep(), query, dismissExpiredCode };
 }

@@ -12,11 +12,8 @@ import { type MapColors, REGULAR_FONT, SEMIBOLD_FONT } from './map-theme';
 const source = 'brazil';
 const LARGE_CITY_POPULATION = 400_000;
 
-const isLargeCity: ExpressionSpecification = [
-  'any',
-  ['==', ['get', 'is_capital'], 1],
-  ['>=', ['get', 'population'], LARGE_CITY_POPULATION],
-];
+const isCapital: ExpressionSpecification = ['==', ['get', 'is_capital'], 1];
+const isLargeCity: ExpressionSpecification = ['any', isCapital, ['>=', ['get', 'population'], LARGE_CITY_POPULATION]];
 
 /** Roads and rivers are drawn at 1:10 million, which is visibly off their real course beyond zoom 10. */
 const generalizedLineOpacity: ExpressionSpecification = ['interpolate', ['linear'], ['zoom'], 8.5, 1, 10, 0];
@@ -103,10 +100,20 @@ function buildLabelLayers(colors: MapColors): LayerSpecification[] {
         'text-field': ['get', 'name'],
         'text-font': SEMIBOLD_FONT,
         'text-size': ['case', isLargeCity, 13, 11],
-        'text-max-width': 8,
-        // A city's cluster lies on its centre, so the label takes the first free side of it.
-        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-        'text-radial-offset': ['case', isLargeCity, 2, 1.6],
+        'text-max-width': 5,
+        // A capital's label may move clear of its cluster. Any other label stays at its city or is dropped.
+        'text-variable-anchor': [
+          'center',
+          'top',
+          'bottom',
+          'left',
+          'right',
+          'top-left',
+          'top-right',
+          'bottom-left',
+          'bottom-right',
+        ],
+        'text-radial-offset': ['case', isCapital, 2.2, 0.7],
         'symbol-sort-key': ['-', 0, ['get', 'population']],
       },
       paint: { 'text-color': ['case', isLargeCity, colors.text, colors.mutedText], ...halo },

@@ -6,9 +6,6 @@ import { CLUSTER_OPTIONS, POINT_SOURCE_ID } from '@/services/map/map-service';
 
 import { type MapColors, SEMIBOLD_FONT } from './map-theme';
 
-/** The first zoom level at which every point is drawn on its own. */
-export const UNCLUSTERED_ZOOM = CLUSTER_OPTIONS.clusterMaxZoom + 1;
-
 const source = POINT_SOURCE_ID;
 const isCluster: ExpressionSpecification = ['has', 'point_count'];
 const isSinglePoint: ExpressionSpecification = ['!', isCluster];
@@ -42,16 +39,26 @@ export function buildCashPointLayers(colors: MapColors): LayerSpecification[] {
       type: 'symbol',
       source,
       filter: isSinglePoint,
-      minzoom: UNCLUSTERED_ZOOM,
+      minzoom: CLUSTER_OPTIONS.clusterMaxZoom + 1,
       layout: {
         'text-field': ['get', 'label'],
         'text-font': SEMIBOLD_FONT,
         'text-size': 11,
-        'text-anchor': 'top',
-        'text-offset': [0, 1],
+        'text-variable-anchor': ['top', 'bottom'],
+        'text-radial-offset': 1.1,
+        'text-padding': 3,
         'text-max-width': 8,
       },
       paint: { 'text-color': colors.primary, 'text-halo-color': colors.land, 'text-halo-width': 1.5 },
+    },
+    {
+      // Circles take no part in label placement, so an invisible letter reserves the space of each one.
+      id: 'cash_point_collision_boxes',
+      type: 'symbol',
+      source,
+      filter: isSinglePoint,
+      layout: { 'text-field': 'O', 'text-font': SEMIBOLD_FONT, 'text-size': 10, 'text-allow-overlap': true },
+      paint: { 'text-opacity': 0 },
     },
     {
       id: 'cash_points',
@@ -78,7 +85,7 @@ export function buildCashPointLayers(colors: MapColors): LayerSpecification[] {
         'text-font': SEMIBOLD_FONT,
         'text-size': 12,
         'text-allow-overlap': true,
-        'text-padding': 7,
+        'text-padding': 5,
       },
       paint: { 'text-color': colors.onPrimary },
     },
