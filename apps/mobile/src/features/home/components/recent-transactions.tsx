@@ -11,10 +11,11 @@ const RECENT_TRANSACTION_COUNT = 8;
 
 export function RecentTransactions() {
   const { t } = useTranslation('home');
-  const transactions = useTransactions({ limit: RECENT_TRANSACTION_COUNT });
+  // The whole first page is cached, which gives the statement a history to show offline.
+  const transactions = useTransactions();
   const canReceive = useMoneyRestriction({ ignore: ['offline', 'pinLocked'] }) === null;
   const receiveAction = { label: t('transactions.emptyAction'), onPress: () => router.push('/receive') };
-  const { items } = transactions;
+  const items = transactions.items?.slice(0, RECENT_TRANSACTION_COUNT);
 
   return (
     <View>

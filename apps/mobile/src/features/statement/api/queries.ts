@@ -1,22 +1,28 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/services';
-import { api, useApiMutation, usePagedQuery } from '@/shared/api';
+import { api, useApiMutation, useIsOnline, usePagedQuery } from '@/shared/api';
+import { useTransactions } from '@/shared/transactions';
 
-import { buildStatementQuery, countSheetFilters, type StatementFilters } from '../lib/filters';
+import { buildStatementQuery, isFiltered, type StatementFilters } from '../lib/filters';
 
 // Keys hold the period's name rather than its dates, so that yesterday's cache is found offline.
 // Only the unfiltered statement is worth storing.
 function buildCacheOptions(name: string, filters: StatementFilters) {
-  const isPersisted = filters.search === '' && countSheetFilters(filters) === 0;
-  return { queryKey: ['transactions', name, filters], meta: { isPersisted } };
+  return { queryKey: ['transactions', name, filters], meta: { isPersisted: !isFiltered(filters) } };
 }
 
+/** Offline, the unfiltered history falls back to the page that Home cached. */
 export function useStatement(filters: StatementFilters) {
-  return usePagedQuery({
+  const isOnline = useIsOnline();
+  const latestTransactions = useTransactions();
+  const statement = usePagedQuery({
     ...buildCacheOptions('statement', filters),
     fetchPage: (cursor) => api.get('/transactions', { query: { ...buildStatementQuery(filters), cursor } }),
   });
+
+  const canFallBack = !isOnline && filters.period === 'all' && !isFiltered(filters);
+  return canFallBack && latestTransactions.dataUpdatedAt > statement.dataUpdatedAt ? latestTransactions : statement;
 }
 
 export function useStatementSummary(filters: StatementFilters) {

@@ -10,7 +10,7 @@ import { useOfflineReason } from '@/shared/lib/use-offline-reason';
 import { useCurrentUser } from '@/shared/session';
 
 import { useEmailStatement, useShareStatement } from '../api/queries';
-import { BOUNDED_PERIODS, countSheetFilters, type Period, type StatementFilters } from '../lib/filters';
+import { BOUNDED_PERIODS, isFiltered, type Period, type StatementFilters } from '../lib/filters';
 import { usePeriodLabel } from '../lib/use-period-label';
 
 export function ExportSheet({ filters, onClose }: { filters: StatementFilters; onClose: () => void }) {
@@ -22,7 +22,6 @@ export function ExportSheet({ filters, onClose }: { filters: StatementFilters; o
   const [period, setPeriod] = useState<Period>(filters.period === 'all' ? 'year' : filters.period);
 
   const periods = typeof filters.period === 'string' ? BOUNDED_PERIODS : [filters.period, ...BOUNDED_PERIODS];
-  const isFiltered = filters.search !== '' || countSheetFilters(filters) > 0;
   const offlineReason = useOfflineReason();
   const error = shareStatement.error ?? emailStatement.error;
 
@@ -76,7 +75,7 @@ export function ExportSheet({ filters, onClose }: { filters: StatementFilters; o
             />
           ))}
         </View>
-        {isFiltered && <Banner tone="neutral" message={t('export.filtered')} />}
+        {isFiltered(filters) && <Banner tone="neutral" message={t('export.filtered')} />}
         {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       </View>
     </Sheet>

@@ -8,7 +8,7 @@ import { Button, DayHeading, EmptyState, OfflineBanner, PaginatedList } from '@/
 import { TransactionRow } from '@/shared/transactions';
 
 import { useStatement } from '../api/queries';
-import { countSheetFilters, type StatementFilters } from '../lib/filters';
+import { isFiltered, type StatementFilters } from '../lib/filters';
 import { SummaryChart } from './summary-chart';
 
 interface StatementListProps {
@@ -20,7 +20,7 @@ interface StatementListProps {
 function EmptyStatement({ filters, onClearFilters, onShowAllPeriods }: StatementListProps) {
   const { t } = useTranslation('statement');
 
-  if (filters.search !== '' || countSheetFilters(filters) > 0) {
+  if (isFiltered(filters)) {
     return (
       <EmptyState
         icon={SearchX}

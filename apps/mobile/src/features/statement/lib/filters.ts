@@ -63,3 +63,8 @@ export function buildStatementQuery({ period, search, categories, direction, acc
 export function countSheetFilters({ categories, direction, accountId }: StatementFilters): number {
   return [categories.length > 0, direction, accountId].filter(Boolean).length;
 }
+
+/** Whether anything other than the period narrows the statement. */
+export function isFiltered(filters: StatementFilters): boolean {
+  return filters.search !== '' || countSheetFilters(filters) > 0;
+}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAccountName, useAccounts } from '@/shared/accounts';
+import { useIsOnline } from '@/shared/api';
 import { IconButton, Screen, SearchField } from '@/shared/components/ui';
 import { useDebouncedValue } from '@/shared/lib/use-debounced-value';
 
@@ -26,7 +27,8 @@ export function StatementScreen() {
   const { t } = useTranslation('statement');
   const { accountId } = useLocalSearchParams<{ accountId?: string }>();
   const [searchText, setSearchText] = useState('');
-  const [chosenPeriod, setChosenPeriod] = useState<Period | null>(null);
+  const isOnline = useIsOnline();
+  const [chosenPeriod, setChosenPeriod] = useState<Period | null>(isOnline || accountId ? null : 'all');
   const [sheetFilters, setSheetFilters] = useState<SheetFilters>({ ...NO_SHEET_FILTERS, accountId });
   const [openSheet, setOpenSheet] = useState<'filters' | 'export' | null>(null);
 
