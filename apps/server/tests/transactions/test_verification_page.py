@@ -3,8 +3,9 @@ from functools import partial
 import pytest
 
 from ciranda.database import db
+from tests.support.peer_support import create_active_request, pay_off
 from tests.support.statements import create_debit, create_failed_debit, create_refund, fund_new_sub_account
-from tests.support.users import create_approved_user
+from tests.support.users import create_approved_user, list_transactions
 
 
 def create_refunded_debit(user, refund_cents):
@@ -58,6 +59,16 @@ def test_sub_account_name_cannot_pose_as_payee(client, user):
 
     assert "Isto não é um pagamento" in page
     assert "Padaria" not in page
+
+
+def test_support_purpose_cannot_pose_as_payee(client, user):
+    request, _supporters = create_active_request(user, amount_cents=10_000)
+    pay_off(request)
+
+    page = client.get(f"/r/{list_transactions(user)[-1].receipt_code}").text
+
+    assert "Comprovante de apoio" in page
+    assert "Freezer" not in page
 
 
 def test_typed_code_tolerates_case_separators_and_lookalike_letters(client, user):

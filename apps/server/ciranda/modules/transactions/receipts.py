@@ -23,6 +23,9 @@ from ciranda.modules.users.models import User
 from ciranda.modules.withdrawals.disputes import find_dispute
 from ciranda.modules.withdrawals.models import DisputeStatus
 
+# The counterparty of these can be a request's purpose, which its author writes freely and which is private.
+PEER_SUPPORT_TYPES = (TransactionType.SUPPORT_IN, TransactionType.SUPPORT_OUT, TransactionType.REPAYMENT)
+
 
 @dataclass(frozen=True)
 class Party:
@@ -50,7 +53,7 @@ class PublicReceipt:
     code: str
     amount_cents: int
     created_at: datetime
-    # A transaction status, "partly_refunded" or "internal".
+    # A transaction status, "partly_refunded", "internal" or "peer_support".
     outcome: str
     payer_name: str
     payee_name: str
@@ -91,19 +94,22 @@ def find_public_receipt(code_text: str) -> PublicReceipt | None:
         return None
 
     payer, payee = get_parties(transaction)
+    shows_names = transaction.type not in PEER_SUPPORT_TYPES
     return PublicReceipt(
         code=format_receipt_code(transaction.receipt_code),
         amount_cents=transaction.amount_cents,
         created_at=transaction.created_at,
         outcome=get_public_outcome(transaction),
-        payer_name=abbreviate_name(payer.name),
-        payee_name=abbreviate_name(payee.name),
+        payer_name=abbreviate_name(payer.name) if shows_names else "",
+        payee_name=abbreviate_name(payee.name) if shows_names else "",
     )
 
 
 def get_public_outcome(transaction: Transaction) -> str:
     if transaction.type is TransactionType.INTERNAL:
         return "internal"
+    if transaction.type in PEER_SUPPORT_TYPES and transaction.status is TransactionStatus.COMPLETED:
+        return "peer_support"
     refunded_cents = sum_refunds(transaction.transfer_id, TransferStatus.COMPLETED)
     return "partly_refunded" if 0 < refunded_cents < transaction.amount_cents else transaction.status
 

@@ -1,7 +1,7 @@
 {% extends "web/public_page.html" %}
 {% import "web/macros.html" as ui %}
 
-{% set tones = {"completed": "success", "pending": "warning", "partly_refunded": "warning", "internal": "warning", "form": "neutral"} %}
+{% set tones = {"completed": "success", "pending": "warning", "partly_refunded": "warning", "internal": "warning", "peer_support": "neutral", "form": "neutral"} %}
 
 {% block language %}{{ language }}{% endblock %}
 {% block title %}{{ translate("verification.form.title") }}{% endblock %}
