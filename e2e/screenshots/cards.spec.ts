@@ -20,9 +20,10 @@ test('cards', async ({ page, simulator, openApp }) => {
   await expect(page.getByText('Validade')).toBeVisible();
   await capture(page, 'credentials');
 
+  await page.reload();
   await pressButton(page, /Book Depot/);
   await capture(page, 'foreign-purchase');
-  await pressButton(page, 'Fechar');
+  await page.reload();
   await pressButton(page, /Loja Central/);
   await capture(page, 'declined-purchase');
 

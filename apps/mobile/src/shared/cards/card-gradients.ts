@@ -10,7 +10,7 @@ export const CARD_GRADIENTS: Record<Account['kind'], Gradient> = {
   main: BRAND_GRADIENT,
   salary: BRAND_GRADIENT,
   personal: ['#35609f', '#14264a'],
-  goal: ['#a2600c', '#4d2806'],
+  goal: ['#b8531b', '#63200f'],
   family: ['#8c4176', '#3a1636'],
 };
 

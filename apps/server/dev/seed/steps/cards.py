@@ -41,7 +41,7 @@ def schedule_events(timeline: Timeline) -> None:
         timeline.add(days_ago, local_time, make_settled_purchase, MARINA, *purchase)
     dollars = {"currency": "USD", "value": "9.99"}
     timeline.add(1, "21:30", authorize_purchase, MARINA, MAIN_ACCOUNT_NAME, "Book Depot", "5942", 5_495, dollars)
-    timeline.add_recent(200, authorize_purchase, MARINA, MAIN_ACCOUNT_NAME, "Loja Central", "5311", 52_000)
+    timeline.add_recent(200, authorize_purchase, MARINA, MAIN_ACCOUNT_NAME, "Loja Central", "5311", 12_000)
 
     timeline.add(6, "11:00", add_card, CARLA, MAIN_ACCOUNT_NAME, "Carla Souza", is_physical=True)
     timeline.add(2, "16:20", ship_card, CARLA)

@@ -39,10 +39,12 @@ function Frost({ isFrozen, height }: { isFrozen: boolean; height: number }) {
 function ContactChip() {
   const { colors } = useTheme();
   return (
-    <Svg width={38} height={28} viewBox="0 0 38 28">
-      <Rect width={38} height={28} rx={6} fill={colors.accent} />
-      <Path d="M0 10h13M0 18h13M25 10h13M25 18h13M13 0v28M25 0v28" stroke={BADGE_BACKGROUND} />
-    </Svg>
+    <View>
+      <Svg width={38} height={28} viewBox="0 0 38 28">
+        <Rect width={38} height={28} rx={6} fill={colors.accent} />
+        <Path d="M0 10h13M0 18h13M25 10h13M25 18h13M13 0v28M25 0v28" stroke={BADGE_BACKGROUND} />
+      </Svg>
+    </View>
   );
 }
 
@@ -75,7 +77,7 @@ export function CardFace({ card, account, isCovered = false }: CardFaceProps) {
         {...GRADIENT_DIRECTION}
         style={StyleSheet.absoluteFill}
       />
-      <View className="absolute" style={{ right: -height * 0.3, top: -height * 0.2 }}>
+      <View className="absolute" style={{ right: -height * 0.3, top: -height * 0.34 }}>
         <BrandMark size={height * 1.15} dotColor={brandColors.gradientDot} accentColor={brandColors.gradientDot} />
       </View>
       <Frost isFrozen={card.status === 'frozen'} height={height} />

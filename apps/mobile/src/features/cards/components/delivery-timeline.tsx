@@ -35,7 +35,7 @@ function Step({ title, description, completedAt, isLast = false }: StepProps) {
           <View className={clsx('my-1 w-0.5 flex-1 rounded-full', completedAt ? 'bg-primary' : 'bg-border')} />
         )}
       </View>
-      <View className={clsx('flex-1', !isLast && 'min-h-11 pb-4')}>
+      <View className={clsx('flex-1', !isLast && 'min-h-14 pb-4')}>
         <Text variant="label" color={completedAt ? 'text' : 'mutedText'}>
           {title}
         </Text>
@@ -52,7 +52,7 @@ export function DeliveryTimeline({ card }: { card: PaymentCard }) {
   const { createdAt, shippedAt, activatedAt, deliveryAddress, trackingCode } = card;
 
   return (
-    <View className="gap-3">
+    <View className="gap-3 pt-2">
       <View role="list" aria-label={t('delivery.title')}>
         <Step
           title={t('delivery.requested')}

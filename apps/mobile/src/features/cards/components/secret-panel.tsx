@@ -1,24 +1,52 @@
+import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePreventScreenCapture } from '@/services';
 import type { Schemas } from '@/shared/api';
-import { Card, DetailRow, ProgressBar, Text } from '@/shared/components/ui';
+import { Card, Icon, ProgressBar, Text, Touchable, useCopyToClipboard } from '@/shared/components/ui';
 import { applyMask } from '@/shared/lib/masks';
 import { useCountdown } from '@/shared/lib/use-countdown';
 
 import { type RevealedSecret, SECRET_VISIBILITY_SECONDS } from '../hooks/use-card-secrets';
 
-function CredentialRows({ number, expiryMonth, expiryYear, cvc }: Schemas['CardCredentialsResponse']) {
+// The font's single space is too narrow to separate groups of digits.
+const NUMBER_MASK = '####  ####  ####  ####  ###';
+
+interface CopyFieldProps {
+  label: string;
+  value: string;
+  displayedValue?: string;
+}
+
+function CopyField({ label, value, displayedValue = value }: CopyFieldProps) {
+  const copyToClipboard = useCopyToClipboard();
+
+  return (
+    <Touchable className="py-1.5" onPress={() => void copyToClipboard(value)}>
+      <Text variant="caption">{label}</Text>
+      <View className="flex-row items-center gap-2.5">
+        <Text variant="heading" isTabular className="shrink">
+          {displayedValue}
+        </Text>
+        <Icon icon={Copy} color="primary" size={16} />
+      </View>
+    </Touchable>
+  );
+}
+
+function CredentialFields({ number, expiryMonth, expiryYear, cvc }: Schemas['CardCredentialsResponse']) {
   const { t } = useTranslation('cards');
   const expiry = `${String(expiryMonth).padStart(2, '0')}/${String(expiryYear).slice(-2)}`;
 
   return (
-    <>
-      <DetailRow label={t('secrets.number')} value={applyMask(number, '#### #### #### #### ###')} copyText={number} />
-      <DetailRow label={t('secrets.expiry')} value={expiry} copyText={expiry} />
-      <DetailRow label={t('secrets.cvc')} value={cvc} copyText={cvc} hasDivider={false} />
-    </>
+    <View className="py-1.5">
+      <CopyField label={t('secrets.number')} value={number} displayedValue={applyMask(number, NUMBER_MASK)} />
+      <View className="flex-row flex-wrap gap-x-10">
+        <CopyField label={t('secrets.expiry')} value={expiry} />
+        <CopyField label={t('secrets.cvc')} value={cvc} />
+      </View>
+    </View>
   );
 }
 
@@ -39,7 +67,7 @@ export function SecretPanel({ secret: { value, hideAt } }: { secret: RevealedSec
           </Text>
         </View>
       ) : (
-        <CredentialRows {...value} />
+        <CredentialFields {...value} />
       )}
       <ProgressBar progress={remainingSeconds / SECRET_VISIBILITY_SECONDS} label={countdown} className="mt-1" />
       <Text variant="caption" isTabular className="mt-2 text-center">

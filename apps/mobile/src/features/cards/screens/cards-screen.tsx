@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
-import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,7 +30,7 @@ function HeaderActions({ cardCount, onOpenOptions }: { cardCount: number; onOpen
   return (
     <>
       {cardCount > 1 && (
-        <IconButton icon={WalletCards} label={t('byAccount')} onPress={() => router.push('/cards/by-account')} />
+        <IconButton icon={Layers} label={t('byAccount')} onPress={() => router.push('/cards/by-account')} />
       )}
       <IconButton icon={Ellipsis} label={t('options.title')} onPress={onOpenOptions} />
       <IconButton

@@ -1,0 +1,91 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { issuer } from '@test/fake-api/handlers/cards';
+import { bank, buildAccount, buildMainAccount, fakeApi, pressButton, Refusal, renderApp } from '@test/index';
+
+const fillField = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+it('creates a goal and opens it', async () => {
+  await renderApp({ route: '/accounts/new' });
+
+  fillField('Nome', 'Viagem');
+  fillField('Valor da meta (opcional)', '1.000');
+  fillField('Até quando (opcional)', '25122060');
+  await pressButton('Criar subconta');
+
+  expect(await screen.findByText('Meta de R$ 1.000,00')).toBeOnTheScreen();
+  expect(bank.accounts[1]).toMatchObject({ kind: 'goal', name: 'Viagem', goalDate: '2060-12-25' });
+});
+
+it("creates a family sub-account with a card in the dependant's name", async () => {
+  await renderApp({ route: '/accounts/new' });
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Família' }));
+  fillField('Nome', 'Lucas');
+  fireEvent(screen.getByRole('switch', { name: 'Criar cartão virtual' }), 'valueChange', true);
+  await pressButton('Criar subconta');
+
+  expect(await screen.findByText('Lucas · Ativo')).toBeOnTheScreen();
+  expect(issuer.cards).toMatchObject([{ accountId: bank.accounts[1]?.id }]);
+});
+
+it.each([
+  ['Nome', ' ', 'Dê um nome para a subconta.'],
+  ['Até quando (opcional)', '31/02/2060', 'Digite uma data válida, como 25/12/2030.'],
+  ['Até quando (opcional)', '01/01/2020', 'Essa data já passou.'],
+  ['Até quando (opcional)', '01/01/2060', 'Informe quanto quer juntar até essa data.'],
+])('explains %s = "%s"', async (label, text, expectedMessage) => {
+  await renderApp({ route: '/accounts/new' });
+
+  fillField(label, text);
+  await pressButton('Criar subconta');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('keeps the form after a refusal, and accepts another attempt', async () => {
+  await renderApp({ route: '/accounts/new' });
+  fakeApi.failNext('post', '/accounts', new Refusal(409, 'sub_account_limit_reached', 'Você já tem 10 subcontas.'));
+
+  fillField('Nome', 'Viagem');
+  await pressButton('Criar subconta');
+
+  expect(await screen.findByText('Você já tem 10 subcontas.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Nome')).toHaveDisplayValue('Viagem');
+  expect(screen.getByRole('button', { name: 'Criar subconta' })).toBeEnabled();
+});
+
+it('states the limit instead of the form at ten sub-accounts', async () => {
+  const accounts = [buildMainAccount(), ...Array.from({ length: 10 }, () => buildAccount())];
+  await renderApp({ route: '/accounts/new', accounts });
+
+  expect(screen.getByText('Você já tem 10 subcontas')).toBeOnTheScreen();
+});
+
+describe('editing', () => {
+  async function openEditor() {
+    const account = buildAccount({ kind: 'goal', name: 'Viagem', goalCents: 100_000, goalDate: '2020-01-01' });
+    const app = await renderApp({ route: `/accounts/${account.id}`, accounts: [buildMainAccount(), account] });
+    await pressButton('Editar subconta');
+    fillField('Nome', 'Férias');
+    return app;
+  }
+
+  it('renames a sub-account whose goal date has passed', async () => {
+    await openEditor();
+
+    await pressButton('Salvar');
+
+    expect(await screen.findByRole('heading', { name: 'Férias' })).toBeOnTheScreen();
+  });
+
+  it('asks before discarding changes', async () => {
+    const app = await openEditor();
+
+    await pressButton('Voltar');
+    expect(app.getPathname()).toMatch(/edit$/);
+    await pressButton('Descartar');
+
+    expect(await screen.findByRole('heading', { name: 'Viagem' })).toBeOnTheScreen();
+  });
+});
