@@ -89,9 +89,14 @@ class Session(flask_sqlalchemy.session.Session):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"class_": Session, "expire_on_commit": False})
 
 
+def get_after_commit_callbacks() -> list[Callable[[], None]]:
+    callbacks: list[Callable[[], None]] = db.session.info.setdefault(AFTER_COMMIT_KEY, [])
+    return callbacks
+
+
 def run_after_commit(callback: Callable[[], None]) -> None:
     """Call `callback` after the current transaction commits. A rollback discards it."""
-    db.session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
+    get_after_commit_callbacks().append(callback)
 
 
 def lock_rows(statement: SelectT) -> SelectT:

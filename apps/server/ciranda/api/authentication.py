@@ -1,5 +1,7 @@
 """Bearer tokens. A token names a device session; revocation and the user's status are read from the database."""
 
+import time
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -15,12 +17,19 @@ from ciranda.modules.users.models import User
 
 TokenType = Literal["access", "refresh"]
 
+VERIFIED_TOKEN_CACHE_SIZE = 4096
+
+# Verification parses a token three times, and an app sends the same one for 15 minutes. Failures are not cached.
+decode_token_once = lru_cache(VERIFIED_TOKEN_CACHE_SIZE)(decode_token)
+
 
 def authenticate_token(token: str, expected_type: TokenType) -> DeviceSession:
     try:
-        claims = decode_token(token)
+        claims = decode_token_once(token)
     except (JWTExtendedException, PyJWTError) as error:
         raise UnauthenticatedError("token is malformed, expired or wrongly signed") from error
+    if claims["exp"] <= time.time():
+        raise UnauthenticatedError(f"token expired at exp={claims['exp']}")
     if claims["type"] != expected_type:
         raise UnauthenticatedError(f"token type={claims['type']} is not expected_type={expected_type}")
 

@@ -7,6 +7,7 @@ from ciranda.ledger.reversals import get_refundable_cents
 from ciranda.ledger.service import (
     complete_hold,
     create_hold,
+    post_locked_transfers,
     post_transfer,
     post_transfers,
     release_hold,
@@ -24,6 +25,7 @@ __all__ = [
     "create_hold",
     "get_refundable_cents",
     "lock_accounts",
+    "post_locked_transfers",
     "post_transfer",
     "post_transfers",
     "release_hold",

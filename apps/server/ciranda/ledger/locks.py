@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import aliased
 
@@ -13,12 +13,14 @@ from ciranda.ledger.models import KINDS_WITHOUT_STORED_BALANCE, Account, LedgerT
 
 RequestedAccount = aliased(Account)
 
+# No list parameter uses IN, which SQLAlchemy would expand into new SQL at every execution.
 ACCOUNT_AND_PARENT_IDS = select(func.unnest(array([RequestedAccount.id, RequestedAccount.parent_account_id]))).where(
-    RequestedAccount.id.in_(bindparam("account_ids"))
+    RequestedAccount.id == any_(bindparam("account_ids", type_=ARRAY(Uuid)))
 )
 LOCK_ACCOUNTS = lock_rows(
     select(Account)
-    .where(Account.id.in_(ACCOUNT_AND_PARENT_IDS), Account.kind.not_in(KINDS_WITHOUT_STORED_BALANCE))
+    .where(Account.id.in_(ACCOUNT_AND_PARENT_IDS))
+    .where(*(Account.kind != kind for kind in KINDS_WITHOUT_STORED_BALANCE))
     .order_by(Account.id)
 )
 

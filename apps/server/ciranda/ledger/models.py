@@ -109,7 +109,9 @@ class Direction(StrEnum):
 
 
 def generate_receipt_code() -> str:
-    return "".join(secrets.choice(RECEIPT_CODE_ALPHABET) for _ in range(RECEIPT_CODE_LENGTH))
+    # The alphabet's size divides 256, so every character is equally likely.
+    random_bytes = secrets.token_bytes(RECEIPT_CODE_LENGTH)
+    return "".join(RECEIPT_CODE_ALPHABET[byte % len(RECEIPT_CODE_ALPHABET)] for byte in random_bytes)
 
 
 class Transaction(Entity):

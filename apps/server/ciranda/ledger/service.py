@@ -13,18 +13,27 @@ from ciranda.ledger.models import Account, Direction, LedgerTransfer, Transactio
 from ciranda.ledger.reversals import mark_if_fully_refunded, require_refundable
 from ciranda.ledger.statement_rows import add_statement_row, update_statement_rows
 from ciranda.ledger.system_accounts import SystemAccount
+from ciranda.ledger.write_batch import Row, WriteBatch
 
 LockedAccounts = Mapping[UUID, Account]
 
 
 def post_transfers(instructions: Sequence[TransferInstruction]) -> list[PostedTransfer]:
     """Move money in the given order. Pass every transfer of an operation in one call, so that it locks once."""
-    accounts = lock_instructions(instructions)
-    posted_transfers = [post_locked_transfer(instruction, accounts) for instruction in instructions]
-    db.session.flush()
+    posted_transfers = post_locked_transfers(instructions, lock_instructions(instructions))
     for instruction in instructions:
         if instruction.original_transfer_id is not None:
             mark_if_fully_refunded(instruction.original_transfer_id)
+    return posted_transfers
+
+
+def post_locked_transfers(
+    instructions: Sequence[TransferInstruction], accounts: LockedAccounts
+) -> list[PostedTransfer]:
+    """For a caller that already has the result of `lock_accounts` for every account. Refunds need `post_transfers`."""
+    batch = WriteBatch()
+    posted_transfers = [add_completed_transfer(batch, instruction, accounts) for instruction in instructions]
+    batch.write_rows()
     return posted_transfers
 
 
@@ -59,14 +68,15 @@ def create_hold(instruction: TransferInstruction) -> PostedTransfer:
     if instruction.destination_account_id in accounts:
         raise ValueError(f"destination_account_id={instruction.destination_account_id} of a hold stores a balance")
 
+    batch = WriteBatch()
     source = accounts.get(instruction.source_account_id)
     if source is not None:
         require_funds(source, instruction.amount_cents)
-        source.held_cents += instruction.amount_cents
-    transfer = add_transfer(instruction, instruction.destination_account_id, TransferStatus.PENDING)
-    transaction_id = add_statement_row(transfer, source, Direction.OUT, instruction.debit_entry)
-    db.session.flush()
-    return PostedTransfer(transfer.id, transaction_id, None)
+        batch.adjust_account(source, held_cents=instruction.amount_cents)
+    transfer = add_transfer(batch, instruction, instruction.destination_account_id, TransferStatus.PENDING)
+    transaction_id = add_statement_row(batch, transfer, source, Direction.OUT, instruction.debit_entry)
+    batch.write_rows()
+    return PostedTransfer(transfer["id"], transaction_id, None)
 
 
 def complete_hold(
@@ -104,22 +114,24 @@ def lock_instructions(instructions: Sequence[TransferInstruction]) -> LockedAcco
     return lock_accounts(account_ids)
 
 
-def post_locked_transfer(instruction: TransferInstruction, accounts: LockedAccounts) -> PostedTransfer:
+def add_completed_transfer(
+    batch: WriteBatch, instruction: TransferInstruction, accounts: LockedAccounts
+) -> PostedTransfer:
     source = accounts.get(instruction.source_account_id)
     if source is not None:
         require_funds(source, instruction.amount_cents)
-        source.balance_cents -= instruction.amount_cents
+        batch.adjust_account(source, balance_cents=-instruction.amount_cents)
 
     destination_id = choose_open_destination(instruction.destination_account_id, accounts)
     destination = accounts.get(destination_id)
     if destination is not None:
-        destination.balance_cents += instruction.amount_cents
+        batch.adjust_account(destination, balance_cents=instruction.amount_cents)
 
-    transfer = add_transfer(instruction, destination_id, TransferStatus.COMPLETED)
+    transfer = add_transfer(batch, instruction, destination_id, TransferStatus.COMPLETED)
     return PostedTransfer(
-        transfer.id,
-        add_statement_row(transfer, source, Direction.OUT, instruction.debit_entry),
-        add_statement_row(transfer, destination, Direction.IN, instruction.credit_entry),
+        transfer["id"],
+        add_statement_row(batch, transfer, source, Direction.OUT, instruction.debit_entry),
+        add_statement_row(batch, transfer, destination, Direction.IN, instruction.credit_entry),
     )
 
 
@@ -140,21 +152,23 @@ def require_funds(account: Account, amount_cents: int) -> None:
         raise InsufficientFundsError(amount_cents, account.available_cents)
 
 
-def add_transfer(instruction: TransferInstruction, destination_id: UUID, status: TransferStatus) -> LedgerTransfer:
+def add_transfer(
+    batch: WriteBatch, instruction: TransferInstruction, destination_id: UUID, status: TransferStatus
+) -> Row:
     current_time = get_current_time()
     is_redirected = destination_id != instruction.destination_account_id
-    transfer = LedgerTransfer(
-        id=generate_id(),
-        created_at=current_time,
-        source_account_id=instruction.source_account_id,
-        destination_account_id=destination_id,
-        amount_cents=instruction.amount_cents,
-        status=status,
-        original_transfer_id=instruction.original_transfer_id,
-        closed_account_id=instruction.destination_account_id if is_redirected else None,
-        resolved_at=None if status is TransferStatus.PENDING else current_time,
-    )
-    db.session.add(transfer)
+    transfer = {
+        "id": generate_id(),
+        "created_at": current_time,
+        "source_account_id": instruction.source_account_id,
+        "destination_account_id": destination_id,
+        "amount_cents": instruction.amount_cents,
+        "status": status,
+        "original_transfer_id": instruction.original_transfer_id,
+        "closed_account_id": instruction.destination_account_id if is_redirected else None,
+        "resolved_at": None if status is TransferStatus.PENDING else current_time,
+    }
+    batch.transfers.append(transfer)
     return transfer
 
 

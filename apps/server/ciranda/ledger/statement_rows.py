@@ -8,12 +8,20 @@ from sqlalchemy import select
 
 from ciranda.database import db, generate_id
 from ciranda.ledger.instructions import StatementEntry
-from ciranda.ledger.models import Account, Direction, LedgerTransfer, Transaction, TransactionStatus
+from ciranda.ledger.models import (
+    Account,
+    Direction,
+    LedgerTransfer,
+    Transaction,
+    TransactionStatus,
+    generate_receipt_code,
+)
+from ciranda.ledger.write_batch import Row, WriteBatch
 from ciranda.live_events import Topic, publish_refetch
 
 
 def add_statement_row(
-    transfer: LedgerTransfer, account: Account | None, direction: Direction, entry: StatementEntry | None
+    batch: WriteBatch, transfer: Row, account: Account | None, direction: Direction, entry: StatementEntry | None
 ) -> UUID | None:
     """Return the new transaction's id, or None when `account` is not a user's."""
     if account is None or account.owner_id is None:
@@ -21,26 +29,30 @@ def add_statement_row(
     if entry is None:
         raise ValueError(f"account_id={account.id} belongs to a user, but has no entry for direction={direction}")
 
-    transaction = Transaction(
-        id=generate_id(),
-        created_at=transfer.created_at,
-        transfer=transfer,
-        account_id=account.id,
-        owner_id=account.owner_id,
-        direction=direction,
-        amount_cents=transfer.amount_cents,
-        status=TransactionStatus(transfer.status),
-        type=entry.type,
-        counterparty=entry.counterparty,
-        counterparty_tax_id=entry.counterparty_tax_id,
-        counterparty_institution=entry.counterparty_institution,
-        note=entry.note or None,
-        external_ref=entry.external_ref,
-        details=to_jsonable_python(entry.details),
+    transaction_id = generate_id()
+    batch.statement_rows.append(
+        {
+            "id": transaction_id,
+            "created_at": transfer["created_at"],
+            "transfer_id": transfer["id"],
+            "account_id": account.id,
+            "owner_id": account.owner_id,
+            "direction": direction,
+            "amount_cents": transfer["amount_cents"],
+            "fee_cents": 0,
+            "status": TransactionStatus(transfer["status"]),
+            "type": entry.type,
+            "counterparty": entry.counterparty,
+            "counterparty_tax_id": entry.counterparty_tax_id,
+            "counterparty_institution": entry.counterparty_institution,
+            "note": entry.note or None,
+            "external_ref": entry.external_ref,
+            "details": entry.details,
+            "receipt_code": generate_receipt_code(),
+        }
     )
-    db.session.add(transaction)
     publish_refetch(account.owner_id, Topic.ACCOUNTS, Topic.TRANSACTIONS)
-    return transaction.id
+    return transaction_id
 
 
 def update_statement_rows(

@@ -9,6 +9,7 @@ from ciranda.modules.users.models import UserStatus
 from dev.fakes.base import Fault
 from tests.support.cards import create_card, create_physical_card
 from tests.support.client import build_headers
+from tests.support.database import capture_statements
 from tests.support.users import PIN, WRONG_PIN, create_approved_user
 
 
@@ -115,3 +116,15 @@ def test_monthly_limit_is_replaced(client, limit_cents):
     client.put(f"/cards/{card.id}/limit", json={"monthlyLimitCents": limit_cents}, headers=build_headers(user))
 
     assert card.monthly_limit_cents == limit_cents
+
+
+def test_card_list_runs_the_same_statements_for_any_number_of_cards(client):
+    user = create_approved_user()
+    for _ in range(5):
+        create_card(user)
+    headers = build_headers(user)
+
+    with capture_statements() as statements:
+        client.get("/cards", headers=headers)
+
+    assert len(statements) == 4

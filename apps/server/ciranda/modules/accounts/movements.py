@@ -5,7 +5,7 @@ from uuid import UUID
 from ciranda import ledger
 from ciranda.ledger.models import Account, AccountKind, TransactionType
 from ciranda.modules.accounts.errors import SalaryAccountCreditError, SameAccountError
-from ciranda.modules.accounts.service import get_owned_account
+from ciranda.modules.accounts.service import require_owned_account
 from ciranda.modules.users.models import User
 from ciranda.translations import translate_message
 
@@ -15,20 +15,20 @@ def move_between_accounts(
 ) -> ledger.PostedTransfer:
     if source_account_id == destination_account_id:
         raise SameAccountError(source_account_id)
-    source = get_owned_account(user.id, source_account_id)
-    destination = get_owned_account(user.id, destination_account_id)
+    accounts = ledger.lock_accounts([source_account_id, destination_account_id])
+    source = require_owned_account(user.id, source_account_id, accounts.get(source_account_id))
+    destination = require_owned_account(user.id, destination_account_id, accounts.get(destination_account_id))
     if destination.kind is AccountKind.SALARY:
         raise SalaryAccountCreditError(destination.id)
 
-    return ledger.post_transfer(
-        ledger.TransferInstruction(
-            source_account_id=source.id,
-            destination_account_id=destination.id,
-            amount_cents=amount_cents,
-            debit_entry=build_movement_entry(user, destination),
-            credit_entry=build_movement_entry(user, source),
-        )
+    instruction = ledger.TransferInstruction(
+        source_account_id=source.id,
+        destination_account_id=destination.id,
+        amount_cents=amount_cents,
+        debit_entry=build_movement_entry(user, destination),
+        credit_entry=build_movement_entry(user, source),
     )
+    return ledger.post_locked_transfers([instruction], accounts)[0]
 
 
 def build_movement_entry(user: User, counterparty: Account) -> ledger.StatementEntry:

@@ -26,7 +26,10 @@ def get_main_account(user_id: UUID) -> Account:
 
 
 def get_owned_account(user_id: UUID, account_id: UUID) -> Account:
-    account = db.session.get(Account, account_id)
+    return require_owned_account(user_id, account_id, db.session.get(Account, account_id))
+
+
+def require_owned_account(user_id: UUID, account_id: UUID, account: Account | None) -> Account:
     if account is None or account.owner_id != user_id or account.closed_at is not None:
         raise NotFoundError(f"user_id={user_id} has no open account_id={account_id}")
     return account

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, create_refresh_token
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from ciranda.context import get_current_time
 from ciranda.database import db
@@ -10,6 +10,11 @@ from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.auth.models import DeviceSession
 
 MAXIMUM_DEVICE_COUNT = 10
+
+# Built once, because every request runs it.
+SELECT_ACTIVE_SESSION = select(DeviceSession).where(
+    DeviceSession.id == bindparam("device_session_id"), DeviceSession.revoked_at.is_(None)
+)
 
 
 def create_device_session(user_id: UUID, device_name: str) -> DeviceSession:
@@ -20,8 +25,7 @@ def create_device_session(user_id: UUID, device_name: str) -> DeviceSession:
 
 
 def find_active_device_session(device_session_id: UUID) -> DeviceSession | None:
-    device_session = db.session.get(DeviceSession, device_session_id)
-    return device_session if device_session is not None and device_session.revoked_at is None else None
+    return db.session.scalar(SELECT_ACTIVE_SESSION, {"device_session_id": device_session_id})
 
 
 def list_active_device_sessions(user_id: UUID) -> list[DeviceSession]:

@@ -7,9 +7,10 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
+from sqlalchemy import bindparam, update
 from sqlalchemy.dialects.postgresql import insert
 
-from ciranda.database import db
+from ciranda.database import Base, db
 from ciranda.errors import CodedError, ConflictError, RateLimitError
 from ciranda.modules.payments.models import IdempotencyRecord
 from ciranda.modules.users.errors import PinLockedError
@@ -18,7 +19,12 @@ from ciranda.modules.users.models import User
 # These say nothing about the request itself, so the same key may succeed later.
 TRANSIENT_ERRORS = (PinLockedError, RateLimitError)
 
-INSERT_RECORD = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord)
+# Statements on the table rather than the model, because no request needs the record as an object.
+records = Base.metadata.tables[IdempotencyRecord.__tablename__]
+INSERT_RECORD = insert(records).on_conflict_do_nothing().returning(records.c.key)
+UPDATE_RECORD = update(records).where(
+    records.c.user_id == bindparam("owner_id"), records.c.key == bindparam("record_key")
+)
 
 
 @dataclass(frozen=True)
@@ -67,8 +73,7 @@ def find_outcome(request: IdempotentRequest) -> Outcome | None:
 
 def run_once(request: IdempotentRequest, operation: Callable[[], Outcome]) -> Outcome:
     """Run `operation` and commit it together with the key. A parallel request with that key waits, then replays it."""
-    record = insert_record(request)
-    if record is None:
+    if not insert_record(request):
         return replay_committed_record(request)
 
     try:
@@ -77,22 +82,20 @@ def run_once(request: IdempotentRequest, operation: Callable[[], Outcome]) -> Ou
         raise
     except CodedError as error:
         db.session.rollback()
-        if insert_record(request, refusal=serialize_refusal(error)) is None:
+        if not insert_record(request, refusal=serialize_refusal(error)):
             return replay_committed_record(request)
         db.session.commit()
         raise
 
-    record.transaction_id = outcome.transaction_id
-    record.resource_id = outcome.resource_id
-    record.partner_transfer_id = outcome.partner_transfer_id
+    db.session.execute(UPDATE_RECORD, {"owner_id": request.user.id, "record_key": request.key, **vars(outcome)})
     db.session.commit()
     return outcome
 
 
-def insert_record(request: IdempotentRequest, refusal: dict[str, Any] | None = None) -> IdempotencyRecord | None:
-    """Return None when the key already exists."""
+def insert_record(request: IdempotentRequest, refusal: dict[str, Any] | None = None) -> bool:
+    """Return False when the key already exists."""
     values = {"user_id": request.user.id, "key": request.key, "request_hash": request.request_hash, "refusal": refusal}
-    return db.session.scalar(INSERT_RECORD, values)
+    return db.session.scalar(INSERT_RECORD, values) is not None
 
 
 def serialize_refusal(error: CodedError) -> dict[str, Any]:

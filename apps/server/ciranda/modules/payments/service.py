@@ -9,7 +9,7 @@ from ciranda.modules.payments.idempotency import IdempotentRequest, Outcome, fin
 from ciranda.modules.payments.models import PartnerPayment, PaymentStatus
 from ciranda.modules.payments.partner_payments import send_partner_payment
 from ciranda.modules.users.models import User
-from ciranda.modules.users.pin import require_pin_unlocked, verify_pin
+from ciranda.modules.users.pin import lock_user_unless_pin_locked, verify_pin
 from ciranda.modules.users.service import lock_user, require_approved
 
 # Receives the locked user. It runs inside one database transaction, so it must not commit or call a partner.
@@ -41,8 +41,8 @@ def execute_internal_movement(request: IdempotentRequest, operation: Operation) 
     """Move money between the user's own accounts. It needs no PIN, but a PIN lock stops it."""
 
     def run_operation() -> Outcome:
-        user = lock_approved_user(request.user.id)
-        require_pin_unlocked(user.id)
+        user = lock_user_unless_pin_locked(request.user.id)
+        require_approved(user)
         return operation(user)
 
     return build_payment_result(run_once(request, run_operation))

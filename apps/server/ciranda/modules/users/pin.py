@@ -10,10 +10,15 @@ from ciranda.database import db, lock_rows
 from ciranda.hashing import check_secret
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.users.errors import PinLockedError, WrongPinError
-from ciranda.modules.users.models import PinCredential
+from ciranda.modules.users.models import PinCredential, User
+from ciranda.modules.users.service import LOCK_USER
 
 MAXIMUM_PIN_ATTEMPTS = 5
 PIN_LOCK_DURATION = timedelta(minutes=30)
+
+LOCK_USER_AND_READ_PIN_LOCK = LOCK_USER.add_columns(
+    select(PinCredential.locked_until).where(PinCredential.user_id == User.id).scalar_subquery()
+)
 
 
 def set_pin_hash(user_id: UUID, pin_hash: str) -> None:
@@ -30,6 +35,15 @@ def require_pin_unlocked(user_id: UUID) -> None:
     locked_until = find_pin_lock_end(user_id)
     if locked_until is not None:
         raise PinLockedError(locked_until)
+
+
+def lock_user_unless_pin_locked(user_id: UUID) -> User:
+    """Do the work of `lock_user` and `require_pin_unlocked` in one statement."""
+    user: User
+    user, locked_until = db.session.execute(LOCK_USER_AND_READ_PIN_LOCK, {"user_id": user_id}).one()
+    if locked_until is not None and locked_until > get_current_time():
+        raise PinLockedError(locked_until)
+    return user
 
 
 def verify_pin(user_id: UUID, pin: str) -> None:

@@ -1,13 +1,15 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ciranda.database import db, lock_rows
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.users.errors import UserBlockedError, UserNotApprovedError
 from ciranda.modules.users.models import User, UserStatus
 from ciranda.translations import Language
+
+LOCK_USER = lock_rows(select(User).where(User.id == bindparam("user_id")))
 
 
 def get_user(user_id: UUID) -> User:
@@ -16,7 +18,7 @@ def get_user(user_id: UUID) -> User:
 
 def lock_user(user_id: UUID) -> User:
     """Lock the user's row, which guards the status and every per-user limit."""
-    return db.session.scalars(lock_rows(select(User).where(User.id == user_id))).one()
+    return db.session.scalars(LOCK_USER, {"user_id": user_id}).one()
 
 
 def find_user_by_phone(phone: str) -> User | None:
