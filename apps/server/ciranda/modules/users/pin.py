@@ -39,8 +39,9 @@ def require_pin_unlocked(user_id: UUID) -> None:
 
 def lock_user_unless_pin_locked(user_id: UUID) -> User:
     """Do the work of `lock_user` and `require_pin_unlocked` in one statement."""
-    user: User
-    user, locked_until = db.session.execute(LOCK_USER_AND_READ_PIN_LOCK, {"user_id": user_id}).one()
+    row = db.session.execute(LOCK_USER_AND_READ_PIN_LOCK, {"user_id": user_id}).one()
+    user: User = row[0]
+    locked_until: datetime | None = row[1]
     if locked_until is not None and locked_until > get_current_time():
         raise PinLockedError(locked_until)
     return user
