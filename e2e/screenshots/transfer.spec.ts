@@ -71,7 +71,7 @@ test('money requests', async ({ page, simulator, openApp }) => {
   await capture(page, 'request');
 
   await page.goto('/transfer/requests/new');
-  await page.getByText('Carla Souza').click();
+  await page.getByRole('button', { name: /^Carla Souza \(21\)/ }).click();
   await pressKeypad(page, '2500');
   await capture(page, 'new-request');
 });

@@ -98,7 +98,7 @@ test('a money request turns paid on the open screen of its requester', async ({
   const payer = await simulator.createUser({ name: 'João Pereira', balanceCents: 10_000 });
   await createApi(requester).post('/p2p', { phone: payer.phone, amountCents: 100, pin: requester.pin });
   await openApp(requester, '/transfer/requests/new');
-  await page.getByText('João Pereira').click();
+  await page.getByRole('button', { name: 'João Pereira Conta Ciranda' }).click();
   await pressKeypad(page, '2500');
   await page.getByRole('button', { name: 'Enviar pedido' }).click();
   await expect(page.getByText('Aguardando')).toBeVisible();

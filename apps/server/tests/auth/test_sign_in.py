@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.client import build_headers
 from tests.support.registration import NEW_PHONE, build_bearer_header, create_verification_token, post_sign_in
 from tests.support.users import PIN, WRONG_PIN, create_approved_user, list_notification_kinds
@@ -37,11 +39,12 @@ def test_five_wrong_pins_lock_sign_in():
     assert post_sign_in(user.phone).status_code == 423
 
 
-def test_verification_signs_in_once(client):
+@pytest.mark.parametrize("pin", [PIN, WRONG_PIN])
+def test_used_verification_checks_no_further_pin(client, pin):
     verification_token = create_verification_token(create_approved_user().phone)
     post_pin(client, verification_token)
 
-    assert post_pin(client, verification_token).json["code"] == "verification_expired"
+    assert post_pin(client, verification_token, pin).json["code"] == "verification_expired"
 
 
 def test_verification_expires_after_two_hours(client, clock):

@@ -101,6 +101,13 @@ def test_repeat_with_another_pin_gets_no_session():
     assert post_registration(verificationToken=verification_token, pin=WRONG_PIN).json["code"] == "wrong_pin"
 
 
+def test_repeat_after_the_review_gets_no_session():
+    verification_token = create_verification_token(NEW_PHONE)
+    reject_registration(create_registration(verificationToken=verification_token).id, "Foto ilegível")
+
+    assert post_registration(verificationToken=verification_token).json["code"] == "verification_expired"
+
+
 def test_registered_number_cannot_register_again():
     assert post_registration(create_approved_user().phone).json["code"] == "phone_registered"
 

@@ -102,6 +102,12 @@ def test_refusal_names_its_cause(sender, body, expected_code):
     assert post_lookup(sender, **body).json["code"] == expected_code
 
 
+def test_institutions_are_listed_by_name(client, sender):
+    institutions = client.get("/pix/institutions", headers=build_headers(sender)).json["items"]
+
+    assert [institution["name"] for institution in institutions[:3]] == ["Banco Aroeira", "Banco Buriti", "Banco Ipê"]
+
+
 def test_unanswered_lookup_is_unavailable(partners, sender):
     partners.pix.set_fault(Fault.TIMEOUT)
 

@@ -41,13 +41,13 @@ def create_verification(phone: str) -> str:
     return verification_token
 
 
-def lock_verification(verification_token: str, use: VerificationUse) -> PhoneVerification:
-    """Return a verification that is unused, or was used for `use` by a request whose reply may have been lost."""
+def lock_verification(verification_token: str, *, repeatable_use: VerificationUse | None = None) -> PhoneVerification:
+    """Return a verification that is unused, or was used for `repeatable_use` by an upload whose reply may be lost."""
     statement = select(PhoneVerification).where(
         PhoneVerification.token_digest == compute_keyed_digest(verification_token),
         PhoneVerification.created_at > get_current_time() - VERIFICATION_LIFETIME,
     )
     verification = db.session.scalar(lock_rows(statement))
-    if verification is None or verification.used_for not in (None, use):
+    if verification is None or verification.used_for not in (None, repeatable_use):
         raise VerificationExpiredError
     return verification

@@ -12,16 +12,16 @@ from ciranda.modules.users.service import find_user_by_phone, lock_user
 
 
 def sign_in_with_pin(verification_token: str, pin: str, device_name: str) -> DeviceSession:
-    phone = lock_verification(verification_token, VerificationUse.SIGN_IN).phone
+    phone = lock_verification(verification_token).phone
     user = find_user_by_phone(phone)
     if user is None:
         raise VerificationExpiredError
     verify_pin(user.id, pin)
 
     # verify_pin committed, so both are read again: a recovery may have moved the number meanwhile.
-    verification = lock_verification(verification_token, VerificationUse.SIGN_IN)
+    verification = lock_verification(verification_token)
     user = lock_user(user.id)
-    if verification.used_for is not None or user.phone != phone or not user.is_phone_attached:
+    if user.phone != phone or not user.is_phone_attached:
         raise VerificationExpiredError
     verification.used_for = VerificationUse.SIGN_IN
 

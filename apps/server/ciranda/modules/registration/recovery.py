@@ -15,7 +15,7 @@ def request_recovery_with_verification(
     verification_token: str, cpf: str, pin: str, photos: IdentityPhotos, language: Language
 ) -> None:
     """A repeat with the same token changes nothing."""
-    verification = lock_verification(verification_token, VerificationUse.RECOVERY)
+    verification = lock_verification(verification_token, repeatable_use=VerificationUse.RECOVERY)
     if verification.used_for is None:
         request_recovery(verification.phone, cpf, pin, photos, language)
         verification.used_for = VerificationUse.RECOVERY

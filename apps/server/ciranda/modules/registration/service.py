@@ -8,6 +8,7 @@ from ciranda.hashing import hash_secret
 from ciranda.ledger.models import AccountKind
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.accounts.service import open_account
+from ciranda.modules.auth.errors import VerificationExpiredError
 from ciranda.modules.auth.models import VerificationUse
 from ciranda.modules.auth.phone_verifications import lock_verification
 from ciranda.modules.registration.errors import PhoneRegisteredError, RegistrationNotRejectedError
@@ -31,15 +32,22 @@ class Application:
 def register_with_verification(
     verification_token: str, application: Application, language: Language, *, is_recycled_number: bool
 ) -> User:
-    verification = lock_verification(verification_token, VerificationUse.REGISTRATION)
+    verification = lock_verification(verification_token, repeatable_use=VerificationUse.REGISTRATION)
     if verification.registered_user_id is not None:
-        # The reply to the first upload was lost. The same PIN gets the same account.
-        verify_pin(verification.registered_user_id, application.pin)
-        return get_user(verification.registered_user_id)
+        return resume_registration(verification.registered_user_id, application.pin)
 
     user = register_user(verification.phone, application, language, is_recycled_number=is_recycled_number)
     verification.used_for = VerificationUse.REGISTRATION
     verification.registered_user_id = user.id
+    return user
+
+
+def resume_registration(user_id: UUID, pin: str) -> User:
+    """Answer the repeat of an upload whose reply was lost. After the review, the user must sign in."""
+    user = get_user(user_id)
+    if user.status is not UserStatus.PENDING_REVIEW:
+        raise VerificationExpiredError
+    verify_pin(user.id, pin)
     return user
 
 

@@ -76,10 +76,11 @@ def list_recent_recipients() -> RecentRecipientListResponse:
 @blueprint.get("/pix/institutions")
 @endpoint()
 def list_institutions() -> InstitutionListResponse:
-    """List the institutions that take part in Pix."""
+    """List the institutions that take part in Pix, by name."""
     # Ends the transaction that authentication opened, before the partner call.
     db.session.commit()
-    return InstitutionListResponse.model_validate({"items": get_partners().pix.list_institutions()})
+    institutions = sorted(get_partners().pix.list_institutions(), key=lambda institution: institution.name.casefold())
+    return InstitutionListResponse.model_validate({"items": institutions})
 
 
 def run_lookup(sender: User, request: RecipientLookupRequest) -> Recipient:

@@ -4,7 +4,8 @@ import { api, queryClient, type Schemas, useApiMutation } from '@/shared/api';
 
 export type Limit = Schemas['LimitResponse'];
 
-export const limitListQuery = queryOptions({ queryKey: ['limits'], queryFn: () => api.get('/limits') });
+// Limits also change with the time of day, which no live event reports.
+export const limitListQuery = queryOptions({ queryKey: ['limits'], queryFn: () => api.get('/limits'), staleTime: 0 });
 
 export function useChangeLimit() {
   return useApiMutation({
