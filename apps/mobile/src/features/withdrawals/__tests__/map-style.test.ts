@@ -27,7 +27,7 @@ it.each(['light', 'dark'])('builds a %s style that is valid under the MapLibre s
 it('uses only the bundled fonts', () => {
   const symbolLayers = buildCompleteStyle('light').layers.filter((layer) => layer.type === 'symbol');
 
-  const glyphFileNames = new Set(symbolLayers.map((layer) => `${layer.layout['text-font']}-0-255.pbf`));
+  const glyphFileNames = new Set(symbolLayers.map((layer) => `${layer.layout['text-font'][1]}-0-255.pbf`));
 
   expect(glyphFileNames).toEqual(new Set(Object.keys(GLYPH_ASSETS)));
 });

@@ -1,7 +1,10 @@
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+
 import { type ColorScheme, colorsByScheme, type ThemeColors } from '@/shared/theme';
 
-export const REGULAR_FONT = ['NotoSans-Regular'];
-export const SEMIBOLD_FONT = ['NotoSans-SemiBold'];
+// The native `Layer` passes an array of strings on as an expression, so each font stack is a literal.
+export const REGULAR_FONT: ExpressionSpecification = ['literal', ['NotoSans-Regular']];
+export const SEMIBOLD_FONT: ExpressionSpecification = ['literal', ['NotoSans-SemiBold']];
 
 /** Points and labels take the app's tokens; only the terrain has colours of its own. */
 const TERRAIN_COLORS = {
