@@ -10,7 +10,7 @@ from ciranda.database import db
 from ciranda.errors import NotFoundError
 from ciranda.formats.tax_id import mask_tax_id
 from ciranda.institution import INSTITUTION_NAME
-from ciranda.ledger.models import Account, Direction, Transaction, TransactionType, TransferStatus
+from ciranda.ledger.models import Account, Direction, Transaction, TransactionStatus, TransactionType, TransferStatus
 from ciranda.ledger.reversals import sum_refunds
 from ciranda.modules.pix.refunds import get_refund_terms
 from ciranda.modules.transactions.receipt_codes import (
