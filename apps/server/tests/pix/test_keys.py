@@ -68,6 +68,12 @@ def test_add_key_refuses_unverified_email(client):
     assert add_key(client, create_pix_user(), "email").json["code"] == "pix_key_value_missing"
 
 
+def test_add_key_refuses_email_that_directory_does_not_accept(client):
+    user = create_pix_user(email="rosa&filhos@example.com")
+
+    assert add_key(client, user, "email").json["code"] == "pix_key_invalid_key"
+
+
 def test_add_key_refuses_second_key_with_same_value(client):
     user = create_pix_user()
     create_key(user, PixKeyType.CPF)

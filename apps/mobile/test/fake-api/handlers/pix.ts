@@ -139,12 +139,13 @@ export const handlers = [
     return charge;
   }),
 
-  defineHandler('get', '/pix/activity', () => ({
+  defineHandler('get', '/pix/activity', ({ query }) => ({
     serverTime: getServerTime(),
     todayTotalCents: pix.payments.reduce((sum, { amountCents }) => sum + amountCents, 0),
     todayCount: pix.payments.length,
     openChargeCount: pix.charges.filter(({ status }) => status === 'open').length,
-    recentPayments: pix.payments,
+    revision: String(pix.payments.length),
+    recentPayments: query.revision === String(pix.payments.length) ? null : pix.payments,
   })),
   defineHandler('get', '/pix/payments/{transaction_id}/refund-terms', ({ path }) =>
     getRefundTerms(path.transaction_id),

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from hashlib import sha256
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -22,10 +23,12 @@ class Activity:
     today_total_cents: int
     today_count: int
     open_charge_count: int
-    recent_payments: list[ReceivedPayment]
+    revision: str
+    # None when the caller already holds this revision.
+    recent_payments: list[ReceivedPayment] | None
 
 
-def get_activity(user_id: UUID) -> Activity:
+def get_activity(user_id: UUID, known_revision: str | None) -> Activity:
     current_time = get_current_time()
     totals = select(func.coalesce(func.sum(ReceivedPayment.amount_cents), 0), func.count()).where(
         ReceivedPayment.user_id == user_id,
@@ -33,7 +36,20 @@ def get_activity(user_id: UUID) -> Activity:
     )
     recent_payments = list_recent_payments(user_id)
     total_cents, count = db.session.execute(totals).one()
-    return Activity(current_time, int(total_cents), count, count_open_charges(user_id), recent_payments)
+    revision = calculate_revision(recent_payments)
+    return Activity(
+        server_time=current_time,
+        today_total_cents=int(total_cents),
+        today_count=count,
+        open_charge_count=count_open_charges(user_id),
+        revision=revision,
+        recent_payments=None if revision == known_revision else recent_payments,
+    )
+
+
+def calculate_revision(payments: list[ReceivedPayment]) -> str:
+    """A payment changes in only one way: its payer can be named later."""
+    return sha256(repr([(payment.id, payment.is_payer_lookup_due) for payment in payments]).encode()).hexdigest()[:16]
 
 
 def list_recent_payments(user_id: UUID, charge_id: UUID | None = None) -> list[ReceivedPayment]:

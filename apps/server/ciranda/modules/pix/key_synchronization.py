@@ -13,7 +13,7 @@ from ciranda.modules.notifications.service import notify_user
 from ciranda.modules.pix.models import PixKeyStatus, RegisteredKey
 from ciranda.modules.pix.parties import build_holder
 from ciranda.modules.users.service import get_user
-from ciranda.partners.errors import PartnerRejectedError, PartnerUnavailableError
+from ciranda.partners.errors import PartnerError, PartnerRejectedError
 from ciranda.partners.pix.contract import KeyRegistration
 
 logger = logging.getLogger(__name__)
@@ -29,7 +29,7 @@ def synchronize_key(key_id: UUID, *, is_user_waiting: bool = False) -> None:
             register_key(key, is_user_waiting)
         if key.status is PixKeyStatus.DELETING:
             deregister_key(key)
-    except PartnerUnavailableError as error:
+    except PartnerError as error:
         logger.warning("key_id=%s stays in status=%s: %s", key_id, key.status, error)
 
 

@@ -9,7 +9,7 @@ from ciranda.context import get_current_time
 from ciranda.database import db, lock_rows, run_after_commit
 from ciranda.errors import NotFoundError
 from ciranda.formats.br_code import build_static_br_code
-from ciranda.formats.pix_key import PixKeyType
+from ciranda.formats.pix_key import PixKeyType, parse_pix_key
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.pix.charge_cancellation import cancel_open_charges
 from ciranda.modules.pix.errors import (
@@ -84,6 +84,9 @@ def add_key(user: User, key_type: PixKeyType) -> RegisteredKey:
     if key_type is not PixKeyType.EVP:
         if value is None:
             raise KeyValueMissingError(key_type)
+        if key_type is PixKeyType.EMAIL:
+            # The key directory accepts fewer addresses than mail does.
+            value = parse_pix_key(value).value
         if any(key.type is key_type for key in keys):
             raise KeyAlreadyAddedError(key_type)
     if len(keys) >= MAXIMUM_KEY_COUNT:

@@ -16,7 +16,7 @@ from ciranda.modules.pix.models import PixCharge, ReceivedPayment, ReceivedPayme
 from ciranda.modules.pix.refunds import resend_pending_refunds
 from ciranda.modules.users.models import UserStatus
 from ciranda.modules.users.service import lock_user
-from ciranda.partners.errors import PartnerError, PartnerUnavailableError
+from ciranda.partners.errors import PartnerError
 from ciranda.partners.pix.contract import PixStatus, ReceivedPix
 
 logger = logging.getLogger(__name__)
@@ -74,7 +74,7 @@ def return_payment(payment_id: UUID) -> None:
     db.session.commit()
     try:
         outcome = get_partners().pix.refund_pix(payment.end_to_end_id, payment.id, payment.amount_cents)
-    except PartnerUnavailableError as error:
+    except PartnerError as error:
         logger.warning("payment_id=%s is still to be returned: %s", payment_id, error)
         return
 

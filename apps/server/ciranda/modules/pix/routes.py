@@ -16,6 +16,7 @@ from ciranda.modules.pix.schemas import (
     ChargeQuery,
     ChargeResponse,
     CreateChargeRequest,
+    PixActivityQuery,
     PixActivityResponse,
     PixRefundRequest,
     RefundTermsResponse,
@@ -53,8 +54,8 @@ def cancel_pix_charge(charge_id: UUID) -> ChargeDetailResponse:
 
 @blueprint.get("/pix/activity")
 @endpoint()
-def get_pix_activity() -> PixActivityResponse:
-    return PixActivityResponse.model_validate(activity.get_activity(get_current_user().id))
+def get_pix_activity(query: PixActivityQuery) -> PixActivityResponse:
+    return PixActivityResponse.model_validate(activity.get_activity(get_current_user().id, query.revision))
 
 
 @blueprint.get("/pix/payments/<uuid:transaction_id>/refund-terms")

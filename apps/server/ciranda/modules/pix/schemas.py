@@ -84,12 +84,19 @@ class ChargePage(PageResponse[ChargeResponse]):
     pass
 
 
+class PixActivityQuery(RequestModel):
+    revision: str | None = Field(default=None, max_length=64)
+
+
 class PixActivityResponse(ResponseModel):
+    """`recent_payments` is absent when the request named the current `revision`."""
+
     server_time: datetime
     today_total_cents: int
     today_count: int
     open_charge_count: int
-    recent_payments: list[ReceivedPaymentResponse]
+    revision: str
+    recent_payments: list[ReceivedPaymentResponse] | None
 
 
 class RefundTermsResponse(ResponseModel):

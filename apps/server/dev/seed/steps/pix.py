@@ -1,5 +1,7 @@
 """Keys, received payments, charges and salaries. Rosa is the street vendor."""
 
+from itertools import product
+
 from ciranda.database import db
 from ciranda.formats.pix_key import PixKeyType
 from ciranda.modules.payments.partner_payments import send_partner_payment
@@ -33,8 +35,9 @@ def schedule_events(timeline: Timeline) -> None:
     timeline.add(24, "12:15", refund_latest_payment, MARINA, 3_000)
     schedule_charges(timeline)
     schedule_salaries(timeline)
-    for minutes_ago in timeline.random.sample(range(5, 3 * 24 * 60), k=24):
-        timeline.add_recent(minutes_ago, receive_payment, ROSA, timeline.random.choice(SALE_AMOUNTS_CENTS))
+    for days_ago, hour in product(range(3), range(8, 17)):
+        local_time = f"{hour:02}:{timeline.random.randrange(60):02}"
+        timeline.add(days_ago, local_time, receive_payment, ROSA, timeline.random.choice(SALE_AMOUNTS_CENTS))
 
 
 def schedule_charges(timeline: Timeline) -> None:

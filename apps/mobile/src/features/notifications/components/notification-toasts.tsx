@@ -10,6 +10,9 @@ import type { Notification } from '../api/queries';
 import { getSubjectRoute } from '../lib/subjects';
 import { useOpenNotification } from '../lib/use-open-notification';
 
+/** These screens are shown to a payer and confirm payments themselves. A toast would cover their QR code. */
+const PAYER_FACING_ROUTES = /^\/receive(\/point-of-sale|\/charges\/(?!new$).+)?$/;
+
 /** Shows a toast for each notification that arrives while the app is open. */
 export function NotificationToasts() {
   const { data: summary, isFetchedAfterMount } = useNotificationSummary();
@@ -22,7 +25,7 @@ export function NotificationToasts() {
 
   const announceNotification = useEffectEvent((notification: Notification) => {
     const isOnScreen = pathname === '/notifications' || pathname === getSubjectRoute(notification);
-    if (notification.isRead || isOnScreen || isAppLocked) return;
+    if (notification.isRead || isOnScreen || isAppLocked || PAYER_FACING_ROUTES.test(pathname)) return;
     showToast(maskAmounts(notification.title), {
       description: maskAmounts(notification.body),
       onPress: () => openNotification(notification),

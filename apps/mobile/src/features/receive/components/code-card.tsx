@@ -11,11 +11,10 @@ export function LiveBadge() {
   return <Badge icon={Radio} label={t('code.live')} />;
 }
 
-export function UnconfirmableBanner({ className }: { className?: string }) {
+export function UnconfirmableBanner({ isCompact = false }: { isCompact?: boolean }) {
   const { t } = useTranslation('receive');
-  return (
-    <Banner icon={WifiOff} title={t('code.offlineTitle')} message={t('code.offlineMessage')} className={className} />
-  );
+  if (isCompact) return <Banner icon={WifiOff} message={t('code.offlineTitle')} />;
+  return <Banner icon={WifiOff} title={t('code.offlineTitle')} message={t('code.offlineMessage')} />;
 }
 
 interface CodeCardProps {

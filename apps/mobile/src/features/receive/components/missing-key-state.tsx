@@ -5,14 +5,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/shared/components/ui';
-import { useMoneyRestriction } from '@/shared/session';
 
 import type { PixKeyList } from '../api/keys';
-
-/** Why the account cannot receive, or null. Being offline or locked out of the PIN stops no payer. */
-export function useReceivingRestriction() {
-  return useMoneyRestriction({ ignore: ['offline', 'pinLocked'] });
-}
+import { useReceivingRestriction } from '../hooks/use-receiving-restriction';
 
 export function RestrictedState({ message }: { message: string }) {
   const { t } = useTranslation('receive');

@@ -30,8 +30,8 @@ function SuccessMark() {
       <Animated.View style={ringStyle}>
         <BrandMark size={RING_SIZE} dotColor={colors.successSoft} />
       </Animated.View>
-      <View className="absolute h-[72px] w-[72px] items-center justify-center rounded-full bg-success">
-        <Icon icon={Check} color="onPrimary" size={38} />
+      <View className="absolute h-16 w-16 items-center justify-center rounded-full bg-success">
+        <Icon icon={Check} color="onPrimary" size={34} />
       </View>
     </View>
   );

@@ -1,8 +1,8 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Banner, Button, IconButton, LargeAmount, QrCode, Screen, showToast, Text } from '@/shared/components/ui';
 import { formatTime } from '@/shared/lib/dates';
@@ -21,6 +21,7 @@ import { TodayTotal } from './today-total';
 
 const MAX_NOTICE_COUNT = 2;
 const QR_HEIGHT_RATIO = 0.42;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface StepProps {
   pointOfSale: PointOfSale;
@@ -30,15 +31,6 @@ function StepScreen({ pointOfSale, ...screenProps }: StepProps & { footer: React
   const { t } = useTranslation('receive');
   const { isMuted, toggleMute, sale, confirmedPayment, endSale } = pointOfSale;
   const isKeypad = !sale && !confirmedPayment;
-
-  useEffect(() => {
-    if (isKeypad) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      endSale();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isKeypad, endSale]);
 
   return (
     <Screen
@@ -91,7 +83,7 @@ export function KeypadStep({ pointOfSale }: StepProps) {
       }
     >
       <TodayTotal activity={activity} canConfirm={canConfirm} />
-      {!canConfirm && <UnconfirmableBanner />}
+      {!canConfirm && <UnconfirmableBanner isCompact />}
       <PaymentNotices pointOfSale={pointOfSale} />
       <View className="grow items-center justify-center">
         <Text variant="caption">{t('pointOfSale.amount')}</Text>
@@ -110,6 +102,11 @@ export function CodeStep({ pointOfSale, sale, reusableCode }: StepProps & { sale
   const cancelCharge = useCancelCharge();
   const { amountCents, charge } = sale;
 
+  // This button appears under the finger that started the sale, so the second half of a double tap would end it.
+  function startNextSale(): void {
+    if (Date.now() - sale.startedAt >= DOUBLE_TAP_INTERVAL_MS) endSale();
+  }
+
   function cancelSale(chargeId: string): void {
     cancelCharge.mutate(chargeId, {
       onSuccess: endSale,
@@ -119,7 +116,7 @@ export function CodeStep({ pointOfSale, sale, reusableCode }: StepProps & { sale
 
   const footer = (
     <>
-      <Button label={t('pointOfSale.nextSale')} variant="secondary" onPress={endSale} />
+      <Button label={t('pointOfSale.nextSale')} variant="secondary" onPress={startNextSale} />
       {charge && canConfirm && (
         <Button
           label={t('pointOfSale.cancelSale')}

@@ -25,13 +25,15 @@ export function ReusableCode({ pixKey, canConfirm }: { pixKey: ActiveKey; canCon
         </Text>
         <Touchable
           aria-label={t('keys.copyNamed', { key: pixKey.displayValue })}
-          className="-mb-1.5 -mt-3 min-h-11 max-w-full flex-row items-center gap-1.5"
+          className="-mb-1 -mt-2.5 min-h-11 max-w-full flex-row items-center gap-1.5"
           onPress={() => void copyToClipboard(pixKey.value, t('keys.copied'))}
         >
           <Text variant="caption" numberOfLines={1} ellipsizeMode="middle" className="shrink">
             {t('code.key', { key: pixKey.displayValue })}
           </Text>
-          <Icon icon={Copy} color="primary" size={15} />
+          <View>
+            <Icon icon={Copy} color="primary" size={15} />
+          </View>
         </Touchable>
       </CodeCard>
       <View className="flex-row flex-wrap gap-2.5">

@@ -10,7 +10,7 @@ import { isPaymentOfSale, type Sale } from '../lib/sale';
 import { type IncomingPayment, useIncomingPayments } from './use-incoming-payments';
 
 /** How long a customer waits for a charge before the reusable code is shown instead. */
-export const CHARGE_TIMEOUT_MS = 4_000;
+const CHARGE_TIMEOUT_MS = 4_000;
 
 /** The state of point-of-sale mode: the typed amount, the sale on screen and the payments not yet dismissed. */
 export function usePointOfSale() {

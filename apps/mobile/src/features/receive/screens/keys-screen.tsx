@@ -9,7 +9,8 @@ import { useMoneyRestriction } from '@/shared/session';
 
 import { type PixKey, type PixKeyList, type PixKeyOption, usePixKeys } from '../api/keys';
 import { AddKeySheet, KeyActionsSheet } from '../components/key-sheets';
-import { RestrictedState, useReceivingRestriction } from '../components/missing-key-state';
+import { RestrictedState } from '../components/missing-key-state';
+import { useReceivingRestriction } from '../hooks/use-receiving-restriction';
 import { KEY_ICONS } from '../lib/key-icons';
 
 function KeyRow({ pixKey, onPress }: { pixKey: PixKey; onPress: () => void }) {

@@ -2,16 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useKeepAwake } from '@/services';
 import { QueryView, Screen } from '@/shared/components/ui';
+import { useBackInterception } from '@/shared/lib/use-back-interception';
 
 import { findDefaultKey, usePixKeys } from '../api/keys';
-import { MissingKeyState, useReceivingRestriction } from '../components/missing-key-state';
+import { MissingKeyState } from '../components/missing-key-state';
 import { CodeStep, ConfirmationStep, KeypadStep } from '../components/point-of-sale-steps';
 import { usePointOfSale } from '../hooks/use-point-of-sale';
+import { useReceivingRestriction } from '../hooks/use-receiving-restriction';
 
 function ActivePointOfSale({ reusableCode }: { reusableCode: string }) {
   useKeepAwake();
   const pointOfSale = usePointOfSale();
-  const { confirmedPayment, sale } = pointOfSale;
+  const { confirmedPayment, sale, endSale } = pointOfSale;
+  useBackInterception(Boolean(confirmedPayment ?? sale), endSale);
 
   if (confirmedPayment) return <ConfirmationStep pointOfSale={pointOfSale} payment={confirmedPayment} />;
   if (sale) return <CodeStep pointOfSale={pointOfSale} sale={sale} reusableCode={reusableCode} />;

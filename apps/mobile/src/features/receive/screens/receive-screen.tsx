@@ -14,11 +14,12 @@ import { playHaptic } from '@/shared/lib/haptics';
 import { findDefaultKey, type PixKeyList, usePixKeys } from '../api/keys';
 import type { ReceivedPayment } from '../api/payments';
 import { CodeSkeleton } from '../components/code-card';
-import { MissingKeyState, useReceivingRestriction } from '../components/missing-key-state';
+import { MissingKeyState } from '../components/missing-key-state';
 import { PaidScreen } from '../components/paid-screen';
 import { ReusableCode } from '../components/reusable-code';
 import { ShareCodeButton } from '../components/share-code-button';
 import { useIncomingPayments } from '../hooks/use-incoming-payments';
+import { useReceivingRestriction } from '../hooks/use-receiving-restriction';
 
 function ReceiveMenu({ keyList, openChargeCount }: { keyList: PixKeyList; openChargeCount: number | undefined }) {
   const { t } = useTranslation('receive');

@@ -48,10 +48,12 @@ function RefundForm({ terms: { payment, refundableCents, refundDeadline } }: { t
         description: payment.payerName ? t('refund.review', { name: payment.payerName }) : t('refund.title'),
       })}
     >
-      <Text variant="caption" className="mb-2 text-center">
-        {refundedCents > 0 && `${t('refund.refunded', { amount: formatMoney(refundedCents) })} `}
-        {t('refund.deadline', { date: formatDate(refundDeadline) })}
-      </Text>
+      {extent === 'whole' && (
+        <Text variant="caption" className="mb-2 text-center">
+          {refundedCents > 0 && `${t('refund.refunded', { amount: formatMoney(refundedCents) })} `}
+          {t('refund.deadline', { date: formatDate(refundDeadline) })}
+        </Text>
+      )}
     </PaymentScreen>
   );
 }

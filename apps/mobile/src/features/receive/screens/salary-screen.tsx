@@ -7,9 +7,10 @@ import { OfflineBanner, QueryView, Screen, showToast, SwitchRow } from '@/shared
 import { useMoneyRestriction } from '@/shared/session';
 
 import { useSalaryAccount, useSetAutomaticTransfer } from '../api/salary';
-import { RestrictedState, useReceivingRestriction } from '../components/missing-key-state';
+import { RestrictedState } from '../components/missing-key-state';
 import { SalaryBalance } from '../components/salary-balance';
 import { SalaryBankDetails } from '../components/salary-bank-details';
+import { useReceivingRestriction } from '../hooks/use-receiving-restriction';
 
 function AutomaticTransferRow({ isEnabled }: { isEnabled: boolean }) {
   const { t } = useTranslation('receive');
