@@ -80,7 +80,7 @@ test('payment', async ({ page, openApp, marina }) => {
 
   const orderPath = `/m/${BAKERY_CODE}?amount=23.40&order=1042`;
   await page.goto(orderPath);
-  await expect(page.getByText('Valor definido pela loja')).toBeVisible();
+  await expect(page.getByText('Definido pela loja')).toBeVisible();
   await capture(page, 'checkout-order');
 
   await page.getByRole('button', { name: 'Continuar' }).click();

@@ -80,6 +80,13 @@ def test_edit_changes_name_and_keeps_code(console):
     assert (merchant.name, merchant.sort_name, merchant.code) == ("Café Sabiá", "cafe sabia", "A1R0R9")
 
 
+def test_edit_form_shows_cpf_key_with_punctuation(console):
+    path = f"/console/merchants/{create_merchant().id}/edit"
+    console.post(path, **(FIELDS | {"pix_key": "111.444.777-35"}))
+
+    assert 'value="111.444.777-35"' in console.get(path).text
+
+
 def test_pix_key_change_is_audited(console):
     console.post(f"/console/merchants/{create_merchant().id}/edit", **FIELDS)
 

@@ -15,10 +15,10 @@ from ciranda.console.pages.merchant_forms import MerchantForm, PosterForm, Refun
 from ciranda.console.pagination import get_search_text, paginate
 from ciranda.context import get_partners
 from ciranda.database import db
-from ciranda.formats.tax_id import format_tax_id
 from ciranda.modules.merchants import payments, service
 from ciranda.modules.merchants.directory import match_merchant
 from ciranda.modules.merchants.models import Merchant, MerchantPayment, MerchantPayout, MerchantStatus
+from ciranda.pagination import Page
 from ciranda.partners.errors import PartnerError
 from ciranda.translations import format_money
 
@@ -53,7 +53,8 @@ def edit_merchant(merchant_id: UUID) -> ResponseReturnValue:
     merchant = service.get_merchant(merchant_id)
     form = MerchantForm(obj=merchant)
     if request.method == "GET":
-        form.cnpj.data = format_tax_id(merchant.cnpj)
+        form.cnpj.data = merchant.formatted_cnpj
+        form.pix_key.data = merchant.formatted_pix_key
     if not validate_merchant_form(form, merchant):
         return render_template("console/merchants/form.html", form=form, merchant=merchant)
 
@@ -92,21 +93,25 @@ def show_merchant(merchant_id: UUID) -> str:
 
 
 def render_merchant_page(merchant: Merchant, suspension_form: SuspensionForm) -> str:
-    payment_rows = select(MerchantPayment).filter_by(merchant_id=merchant.id).options(joinedload(MerchantPayment.payer))
-    payout_rows = (
-        select(MerchantPayout).filter_by(merchant_id=merchant.id).options(joinedload(MerchantPayout.partner_payment))
-    )
     is_payout_tab = request.args.get("tab") == "payouts"
     return render_template(
         "console/merchants/detail.html",
         merchant=merchant,
         balance_cents=ledger.compute_available_cents(merchant.account_id),
         is_payout_tab=is_payout_tab,
-        page=paginate(payout_rows, [MerchantPayout.created_at, MerchantPayout.id])
-        if is_payout_tab
-        else paginate(payment_rows, [MerchantPayment.created_at, MerchantPayment.id]),
+        page=paginate_payouts(merchant) if is_payout_tab else paginate_payments(merchant),
         suspension_form=suspension_form,
     )
+
+
+def paginate_payments(merchant: Merchant) -> Page[MerchantPayment]:
+    statement = select(MerchantPayment).filter_by(merchant_id=merchant.id).options(joinedload(MerchantPayment.payer))
+    return paginate(statement, [MerchantPayment.created_at, MerchantPayment.id])
+
+
+def paginate_payouts(merchant: Merchant) -> Page[MerchantPayout]:
+    statement = select(MerchantPayout).options(joinedload(MerchantPayout.partner_payment))
+    return paginate(statement.filter_by(merchant_id=merchant.id), [MerchantPayout.created_at, MerchantPayout.id])
 
 
 @blueprint.post("/<uuid:merchant_id>/accredit")

@@ -62,6 +62,11 @@ class Merchant(Entity):
     def formatted_cnpj(self) -> str:
         return format_tax_id(self.cnpj)
 
+    @property
+    def formatted_pix_key(self) -> str:
+        """Only a tax id has no punctuation, and without it a CPF can be read as a phone number."""
+        return format_tax_id(self.pix_key) if self.pix_key.isalnum() else self.pix_key
+
 
 class MerchantPayment(Entity):
     __tablename__ = "merchant_payments"

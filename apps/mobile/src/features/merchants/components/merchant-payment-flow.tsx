@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ApiError } from '@/shared/api';
-import { ConfirmationSheet, DetailRow, Text } from '@/shared/components/ui';
+import { ConfirmationSheet } from '@/shared/components/ui';
 import { formatTime } from '@/shared/lib/dates';
 import { formatMoney } from '@/shared/lib/money';
 import { type AmountEntry, AmountScreen, definePaymentRequest, type Payment, PaymentSheet } from '@/shared/payment';
 
 import type { Checkout } from '../api/types';
-import { PayeeRow } from './payee-row';
+import { CheckoutHeader } from './checkout-header';
 
 type ReviewStep = { name: 'review'; entry: AmountEntry; isRepeatConfirmed: boolean };
 type Step = { name: 'amount' } | { name: 'repeatQuestion'; entry: AmountEntry; paidAt: string } | ReviewStep;
@@ -17,7 +16,7 @@ type Step = { name: 'amount' } | { name: 'repeatQuestion'; entry: AmountEntry; p
 /** The shared payment flow, with the question "pay again?" between the amount and the PIN. */
 export function MerchantPaymentFlow({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation('merchants');
-  const { merchant, amountCents: fixedAmountCents, orderReference, recentPayments } = checkout;
+  const { merchant, orderReference, recentPayments } = checkout;
   const [step, setStep] = useState<Step>({ name: 'amount' });
 
   // A sheet that closes itself after a refusal must not undo the step that the refusal opened.
@@ -58,20 +57,12 @@ export function MerchantPaymentFlow({ checkout }: { checkout: Checkout }) {
     <>
       <AmountScreen
         title={t('checkout.title')}
-        header={<PayeeRow merchant={merchant} />}
-        fixedAmountCents={fixedAmountCents}
+        header={<CheckoutHeader checkout={checkout} />}
+        fixedAmountCents={checkout.amountCents}
         hasNote
+        isNotePrivate
         onSubmit={submitAmount}
-      >
-        <View>
-          {orderReference ? <DetailRow label={t('checkout.order')} value={orderReference} /> : null}
-          {fixedAmountCents !== null && (
-            <Text variant="caption" className="pt-3 text-center">
-              {t('checkout.fixedAmount')}
-            </Text>
-          )}
-        </View>
-      </AmountScreen>
+      />
       {step.name === 'repeatQuestion' && (
         <ConfirmationSheet
           isOpen

@@ -33,6 +33,8 @@ export interface AmountScreenProps {
   /** Lets the form be submitted with zero. */
   isAmountOptional?: boolean;
   hasNote?: boolean;
+  /** The payee does not receive the note. */
+  isNotePrivate?: boolean;
   initialNote?: string;
   /** Returns why the amount cannot be used. */
   validateAmount?: (amountCents: number) => string | null | undefined;
@@ -101,7 +103,7 @@ export function AmountScreen(props: AmountScreenProps) {
         <View className="mt-1.5 max-w-full flex-row flex-wrap justify-center gap-x-2">
           {source === 'selectable' && <SourceAccountChip accountId={sourceAccountId} onChange={setSourceAccountId} />}
           {suggestion && <Chip label={suggestion.label} onPress={() => setTypedCents(suggestion.amountCents)} />}
-          {props.hasNote && <NoteChip note={note} onChange={setNote} />}
+          {props.hasNote && <NoteChip note={note} isPrivate={props.isNotePrivate} onChange={setNote} />}
         </View>
       </View>
       {props.children}

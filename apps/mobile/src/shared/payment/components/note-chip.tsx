@@ -6,7 +6,13 @@ import { Button, Chip, Sheet, TextField } from '@/shared/components/ui';
 
 const MAX_NOTE_LENGTH = 140;
 
-export function NoteChip({ note, onChange }: { note: string; onChange: (note: string) => void }) {
+interface NoteChipProps {
+  note: string;
+  isPrivate?: boolean;
+  onChange: (note: string) => void;
+}
+
+export function NoteChip({ note, isPrivate, onChange }: NoteChipProps) {
   const { t } = useTranslation(['payment', 'common']);
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
@@ -26,7 +32,7 @@ export function NoteChip({ note, onChange }: { note: string; onChange: (note: st
       >
         <TextField
           label={t('note.label')}
-          hint={t('note.hint', { length: note.length, maxLength: MAX_NOTE_LENGTH })}
+          hint={t(isPrivate ? 'note.privateHint' : 'note.hint', { length: note.length, maxLength: MAX_NOTE_LENGTH })}
           value={note}
           maxLength={MAX_NOTE_LENGTH}
           autoFocus

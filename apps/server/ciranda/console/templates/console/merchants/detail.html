@@ -30,7 +30,7 @@
           {{ ui.detail("Categoria", merchant.category|label) }}
           {{ ui.detail("Endereço", merchant.address) }}
           {{ ui.detail("Cidade", merchant.city ~ ", " ~ merchant.state) }}
-          {{ ui.detail("Chave Pix", merchant.pix_key) }}
+          {{ ui.detail("Chave Pix", merchant.formatted_pix_key) }}
         </dl>
       </section>
       {% if merchant.is_accredited %}

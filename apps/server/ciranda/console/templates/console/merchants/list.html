@@ -17,7 +17,7 @@
           <td>{{ console.person(merchant.name, merchant.formatted_cnpj, url_for(".show_merchant", merchant_id=merchant.id)) }}</td>
           <td class="nowrap"><code>{{ merchant.formatted_code }}</code></td>
           <td>{{ merchant.category|label }}</td>
-          <td class="muted">{{ merchant.city }},&nbsp;{{ merchant.state }}</td>
+          <td class="muted nowrap">{{ merchant.city }},&nbsp;{{ merchant.state }}</td>
           <td>{{ console.status_badge(merchant.status) }}</td>
         </tr>
       {% endfor %}
