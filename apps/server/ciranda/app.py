@@ -13,6 +13,7 @@ from ciranda.context import EXTENSION_NAME, Dependencies
 from ciranda.database import db
 from ciranda.discovery import import_modules
 from ciranda.hashing import bcrypt
+from ciranda.logs import init_request_logs
 from ciranda.partners.registry import Partners
 from ciranda.settings import Settings
 
@@ -29,6 +30,7 @@ def create_app(settings: Settings, partners: Partners, clock: Clock) -> Flask:
         SQLALCHEMY_ENGINE_OPTIONS={"pool_size": settings.database_pool_size, "hide_parameters": True},
     )
 
+    init_request_logs(app)
     import_modules("models")
     import_modules("tasks")
     db.init_app(app)

@@ -1,5 +1,6 @@
 """Each test process has its own migrated database and Redis namespace. Every test runs in an application context."""
 
+import secrets
 from datetime import UTC, datetime
 from uuid import uuid4
 
@@ -36,6 +37,8 @@ def settings():
         redis_namespace=run_name,
         public_url="https://ciranda.example",
         bcrypt_rounds=4,
+        jwt_secret=secrets.token_hex(),
+        hash_secret=secrets.token_hex(),
     )
     drop_database(database_url)
 

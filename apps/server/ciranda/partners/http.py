@@ -2,10 +2,10 @@
 
 from collections.abc import Mapping
 from http import HTTPStatus
-from typing import Any, TypeVar
+from typing import Annotated, Any, TypeVar
 
 import httpx
-from pydantic import BaseModel, ConfigDict, SecretStr, ValidationError
+from pydantic import BaseModel, ConfigDict, Field, SecretStr, ValidationError
 from pydantic.alias_generators import to_camel
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -14,6 +14,9 @@ from ciranda.partners.errors import PartnerRejectedError, PartnerUnavailableErro
 ReplyT = TypeVar("ReplyT", bound=BaseModel)
 
 PARTNER_TIMEOUT = httpx.Timeout(8.0, connect=3.0)
+
+# Plain HTTP is accepted only on loopback, for a sidecar proxy or a test double.
+PartnerUrl = Annotated[str, Field(pattern=r"^(https://|http://(localhost|127\.0\.0\.1)(:[0-9]+)?(/|$))")]
 
 
 class PartnerModel(BaseModel):
@@ -33,7 +36,7 @@ class PartnerSettings(BaseSettings):
 
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
-    url: str
+    url: PartnerUrl
     api_key: SecretStr
 
 

@@ -10,7 +10,7 @@ from pydantic import BaseModel, Field, FilePath, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from ciranda.partners.errors import PartnerUnavailableError
-from ciranda.partners.http import PARTNER_TIMEOUT, parse_body
+from ciranda.partners.http import PARTNER_TIMEOUT, PartnerUrl, parse_body
 
 SCOPES = "cob.write pix.read pix.write webhook.write dict.read dict.write transfer.write account.write"
 EXPIRY_MARGIN_SECONDS = 30
@@ -19,9 +19,9 @@ EXPIRY_MARGIN_SECONDS = 30
 class PixProviderSettings(BaseSettings):
     model_config = SettingsConfigDict(env_prefix="PIX_PROVIDER_", hide_input_in_errors=True)
 
-    url: str
+    url: PartnerUrl
     ispb: str = Field(pattern=r"^[0-9A-Z]{8}$")
-    token_url: str
+    token_url: PartnerUrl
     client_id: str
     client_secret: SecretStr
     certificate_file: FilePath

@@ -13,7 +13,6 @@ from ciranda.formats.br_code import format_amount
 from ciranda.partners.errors import PartnerRejectedError
 from ciranda.partners.http import PartnerModel, ReplyT, check_response, read_reply, send_request
 from ciranda.partners.pix import standard_schemas as standard
-from ciranda.partners.pix.authentication import PixProviderSettings, create_pix_client
 from ciranda.partners.pix.contract import (
     BankAccount,
     ChargeRequest,
@@ -127,8 +126,3 @@ class HttpPixProvider:
             return read_reply(send_request(self._client, "PUT", f"/transfers/{transfer_id}", body=pix), PixOutcome)
         except PartnerRejectedError as error:
             return PixOutcome(status=PixStatus.REJECTED, reason=error.reason)
-
-
-def create_http_pix_provider() -> HttpPixProvider:
-    settings = PixProviderSettings()
-    return HttpPixProvider(create_pix_client(settings), settings.ispb)
