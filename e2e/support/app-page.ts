@@ -1,6 +1,8 @@
+import { appendFileSync } from 'node:fs';
+
 import { expect, type Page, type Request } from '@playwright/test';
 
-import { API_URL, PREVIEW_URL } from './environment';
+import { API_URL, LOG_FILE, PREVIEW_URL } from './environment';
 import type { TestUser } from './simulator';
 
 /** The status bar and home indicator of a phone with a notch. */
@@ -24,6 +26,9 @@ export async function setDevSetting(page: Page, name: string, value: string): Pr
 
 export async function prepareAppPage(page: Page): Promise<void> {
   trackOpenRequests(page);
+  // The preview's crash reporter writes to the console.
+  page.on('console', (message) => appendFileSync(LOG_FILE, `${message.text()}\n`));
+  page.on('pageerror', (error) => appendFileSync(LOG_FILE, `${error.stack}\n`));
   await setDevSetting(page, 'apiUrl', API_URL);
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });

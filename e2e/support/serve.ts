@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import {
   buildPythonCommand,
   type Environment,
@@ -6,12 +8,13 @@ import {
   runScript,
 } from '../../scripts/lib/processes';
 import { assertPortAvailable, buildApiCommand, buildWorkerCommand, runServices } from '../../scripts/lib/services';
-import { API_PORT, API_URL, PREVIEW_PORT } from './environment';
+import { API_PORT, API_URL, LOG_FILE, PREVIEW_PORT } from './environment';
 import { exportPreview, PREVIEW_DIRECTORY } from './preview-export';
 
 const DATABASE_NAME = `ciranda_e2e_${API_PORT}`;
 
 async function prepareServer(): Promise<Environment> {
+  await writeFile(LOG_FILE, '');
   const databaseUrl = await readCommandOutput(buildPythonCommand('dev.scratch_database', ['create', DATABASE_NAME]));
   const environment = {
     DATABASE_URL: databaseUrl.trim(),
@@ -20,6 +23,7 @@ async function prepareServer(): Promise<Environment> {
     REDIS_NAMESPACE: `${DATABASE_NAME}_${Date.now()}`,
     PUBLIC_URL: API_URL,
     BCRYPT_ROUNDS: '4',
+    LOG_FILE,
     // Every test signs in from the same address.
     CODE_HOURLY_LIMIT_PER_IP: '1000',
   };

@@ -1,8 +1,11 @@
 """The development entry point: the real application with fake partners and an adjustable clock."""
 
+import logging
+
 from flask_cors import CORS
 
 from ciranda.app import create_app
+from ciranda.logs import configure_logging
 from dev.clock import AdjustableClock
 from dev.fakes.registry import create_fake_partners
 from dev.fakes.store import FakeStore
@@ -10,6 +13,9 @@ from dev.settings import DevelopmentSettings
 from dev.simulator.page import register_simulator
 
 settings = DevelopmentSettings()
+if settings.log_file is not None:
+    configure_logging(logging.FileHandler(settings.log_file, encoding="utf-8"))
+
 store = FakeStore(settings.database_url)
 clock = AdjustableClock(store)
 

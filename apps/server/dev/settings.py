@@ -1,5 +1,7 @@
 """Development defaults. An environment variable overrides any of them."""
 
+from pathlib import Path
+
 from pydantic import SecretStr
 
 from ciranda.settings import Secret, Settings
@@ -12,6 +14,8 @@ class DevelopmentSettings(Settings):
     redis_url: str = "redis://localhost:6379/0"
     redis_namespace: str = "ciranda-dev"
     public_url: str = "http://localhost:8000"
+    # With this, the API and the worker write the production log format to a file instead of the terminal.
+    log_file: Path | None = None
 
     session_secret: Secret = DEVELOPMENT_SECRET
     jwt_secret: Secret = DEVELOPMENT_SECRET

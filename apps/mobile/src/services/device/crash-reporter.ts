@@ -2,12 +2,12 @@ import Bugsnag, { type Event } from '@bugsnag/expo';
 
 import type { CrashReporter } from '../types';
 
-// Six or more digits with optional separators: a CPF, PIN, code, phone or card number.
-const NUMBER_PATTERN = /\d(?:[\s.-]?\d){5,}/g;
+// A JSON Web Token, or six or more digits with optional separators: a CPF, PIN, code, phone or card number.
+const SECRET_PATTERN = /eyJ[\w.-]+|\d(?:[\s.-]?\d){5,}/g;
 
 function redactErrorMessages(event: Event): void {
   for (const error of event.errors) {
-    error.errorMessage = error.errorMessage.replace(NUMBER_PATTERN, '[REDACTED]');
+    error.errorMessage = error.errorMessage.replace(SECRET_PATTERN, '[REDACTED]');
   }
 }
 
