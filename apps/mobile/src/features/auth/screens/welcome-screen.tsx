@@ -3,7 +3,7 @@ import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -15,6 +15,9 @@ import { setVerification } from '../verification-store';
 
 const DOT_COUNT = 8;
 const ACCENT_DOT_INDEX = 1;
+const RING_RADIUS = 100;
+const DOT_RADIUS = 29;
+const ACCENT_DOT_RADIUS = 36;
 
 /** Forgets the number verified in an abandoned attempt, which may not be the one needed now. */
 function startFlow(href: string): void {
@@ -22,27 +25,32 @@ function startFlow(href: string): void {
   router.push(href);
 }
 
-/** The mark, enlarged so that it runs off the right edge. */
+/** The mark, as large as the free space allows and cut off by the right edge. */
 function RingBackdrop() {
-  const { width, height } = useWindowDimensions();
-  const radius = Math.min(width * 0.435, height * 0.2);
-
   return (
-    <Svg aria-hidden width={width} height={height} style={{ position: 'absolute' }}>
-      {Array.from({ length: DOT_COUNT }, (_, index) => {
-        const angle = (2 * Math.PI * index) / DOT_COUNT;
-        const isAccent = index === ACCENT_DOT_INDEX;
-        return (
-          <Circle
-            key={index}
-            cx={width - radius * (0.62 - Math.sin(angle))}
-            cy={height * 0.37 - radius * Math.cos(angle)}
-            r={radius * (isAccent ? 0.36 : 0.29)}
-            fill={isAccent ? colorsByScheme.light.accent : brandColors.gradientDot}
-          />
-        );
-      })}
-    </Svg>
+    <View aria-hidden className="min-h-24 grow">
+      <Svg
+        viewBox="-130 -130 192 260"
+        preserveAspectRatio="xMaxYMid meet"
+        width="100%"
+        height="100%"
+        style={StyleSheet.absoluteFill}
+      >
+        {Array.from({ length: DOT_COUNT }, (_, index) => {
+          const angle = (2 * Math.PI * index) / DOT_COUNT;
+          const isAccent = index === ACCENT_DOT_INDEX;
+          return (
+            <Circle
+              key={index}
+              cx={RING_RADIUS * Math.sin(angle)}
+              cy={-RING_RADIUS * Math.cos(angle)}
+              r={isAccent ? ACCENT_DOT_RADIUS : DOT_RADIUS}
+              fill={isAccent ? colorsByScheme.light.accent : brandColors.gradientDot}
+            />
+          );
+        })}
+      </Svg>
+    </View>
   );
 }
 
@@ -82,7 +90,6 @@ export function WelcomeScreen() {
       style={{ flex: 1 }}
     >
       {isFocused && <StatusBar style="light" />}
-      <RingBackdrop />
       <ThemeScope scheme="light" className="flex-1">
         <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1, ...padding }}>
           <View className="h-14 flex-row items-center gap-2.5 px-5">
@@ -92,7 +99,8 @@ export function WelcomeScreen() {
             </Text>
             <LanguageToggle />
           </View>
-          <View className="grow justify-end px-5 pt-8">
+          <RingBackdrop />
+          <View className="px-5 pt-5">
             <Text variant="display" role="heading" color="onPrimary" maxFontSizeMultiplier={1.4}>
               {t('welcome.title')}
             </Text>

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Banner, Button, Chip, LargeAmount, Screen, Text } from '@/shared/components/ui';
 import { formatMoney } from '@/shared/lib/money';
@@ -53,6 +54,7 @@ export function AmountScreen(props: AmountScreenProps) {
   const [typedCents, setTypedCents] = useState(props.initialAmountCents ?? 0);
   const [note, setNote] = useState(props.initialNote ?? '');
   const [sourceAccountId, setSourceAccountId] = useState(props.initialSourceAccountId);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const restriction = useMoneyRestriction({ ignore: props.ignoredRestrictions });
   const { account } = useSourceAccount(sourceAccountId);
 
@@ -68,20 +70,23 @@ export function AmountScreen(props: AmountScreenProps) {
 
   const amountError = getAmountError();
   const isAmountMissing = amountCents === 0 && !props.isAmountOptional;
-  const submitButton = (
-    <Button
-      label={props.submitLabel ?? t('common:actions.continue')}
-      isLoading={props.isSubmitting}
-      disabledReason={restriction?.message ?? (isAmountMissing ? t('amount.required') : amountError)}
-      onPress={() => props.onSubmit({ amountCents, note: note.trim() || undefined, sourceAccountId })}
-    />
+  const footer = (
+    <View className="gap-3">
+      {!fixedAmountCents && !isKeyboardVisible && <AmountKeypad valueCents={typedCents} onChange={setTypedCents} />}
+      <Button
+        label={props.submitLabel ?? t('common:actions.continue')}
+        isLoading={props.isSubmitting}
+        disabledReason={restriction?.message ?? (isAmountMissing ? t('amount.required') : amountError)}
+        onPress={() => props.onSubmit({ amountCents, note: note.trim() || undefined, sourceAccountId })}
+      />
+    </View>
   );
 
   return (
-    <Screen title={props.title} onBack={props.onBack} footer={submitButton}>
+    <Screen title={props.title} onBack={props.onBack} footer={footer}>
       {restriction && <Banner message={restriction.message} className="mb-1" />}
       {props.header}
-      <View className="grow items-center justify-center gap-1 py-3">
+      <View className="grow items-center justify-center gap-1 pt-2">
         <LargeAmount cents={amountCents} size="large" color={amountCents === 0 ? 'mutedText' : 'text'} />
         {availableCents !== undefined && (
           <Text variant="caption" className="text-center">
@@ -100,14 +105,13 @@ export function AmountScreen(props: AmountScreenProps) {
             {amountError}
           </Text>
         ) : null}
-        <View className="mt-1.5 max-w-full flex-row flex-wrap justify-center gap-x-2">
+        <View className="mt-1.5 max-w-full flex-row justify-center gap-2">
           {source === 'selectable' && <SourceAccountChip accountId={sourceAccountId} onChange={setSourceAccountId} />}
           {suggestion && <Chip label={suggestion.label} onPress={() => setTypedCents(suggestion.amountCents)} />}
           {props.hasNote && <NoteChip note={note} isPrivate={props.isNotePrivate} onChange={setNote} />}
         </View>
       </View>
       {props.children}
-      {!fixedAmountCents && <AmountKeypad valueCents={typedCents} onChange={setTypedCents} />}
     </Screen>
   );
 }

@@ -67,7 +67,7 @@ export function SourceAccountChip(props: SourceAccountProps) {
 
   return (
     <>
-      <Chip label={selectedOption.label} icon={selectedOption.icon} className="max-w-full" onPress={openSheet} />
+      <Chip label={selectedOption.label} icon={selectedOption.icon} className="shrink" onPress={openSheet} />
       {sheet}
     </>
   );
