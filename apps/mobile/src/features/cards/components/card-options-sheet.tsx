@@ -6,44 +6,62 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type PaymentCard, useCardName } from '@/shared/cards';
-import { ConfirmationSheet, ListRow, Sheet, showToast } from '@/shared/components/ui';
+import { Banner, Button, type ButtonProps, ListRow, Sheet, showToast, Text } from '@/shared/components/ui';
 import { useOfflineReason } from '@/shared/lib/use-offline-reason';
 import { useMoneyRestriction } from '@/shared/session';
 
 import { useCancelCard, useReplaceCard } from '../api/mutations';
 import { DeliveryTimeline } from './delivery-timeline';
 
-interface CardSheetProps {
+type Step = 'menu' | 'replace' | 'cancel';
+
+interface StepProps {
   card: PaymentCard;
   onClose: () => void;
 }
 
-function CancelSheet({ card, onClose }: CardSheetProps) {
+interface ConfirmationProps extends ButtonProps {
+  description: string;
+  error: Error | null;
+  onClose: () => void;
+}
+
+function Confirmation({ description, error, onClose, ...buttonProps }: ConfirmationProps) {
+  const { t } = useTranslation('cards');
+
+  return (
+    <View className="gap-1">
+      <Text color="mutedText">{description}</Text>
+      {error && <Banner tone="danger" message={error.message} className="mt-2" />}
+      <Button className="mt-3" {...buttonProps} />
+      <Button label={t('options.keep')} variant="text" onPress={onClose} />
+    </View>
+  );
+}
+
+function CancelStep({ card, onClose }: StepProps) {
   const { t } = useTranslation('cards');
   const cancel = useCancelCard(card.id);
 
-  function finish(): void {
+  function confirmCancellation(): void {
     onClose();
     showToast(t('cancel.done'), { kind: 'success' });
   }
 
   return (
-    <ConfirmationSheet
-      isOpen
-      isDestructive
-      title={t('cancel.title', { card: useCardName()(card) })}
+    <Confirmation
       description={t('cancel.description')}
-      confirmLabel={t('cancel.action')}
-      cancelLabel={t('options.keep')}
+      label={t('cancel.action')}
+      variant="danger"
       isLoading={cancel.isPending}
-      error={cancel.error?.message}
-      onConfirm={() => cancel.mutate(undefined, { onSuccess: finish })}
+      error={cancel.error}
+      onPress={() => cancel.mutate(undefined, { onSuccess: confirmCancellation })}
       onClose={onClose}
     />
   );
 }
 
-function ReplaceVirtualSheet({ card, onClose }: CardSheetProps) {
+function ReplaceVirtualStep({ card, onClose }: StepProps) {
   const { t } = useTranslation('cards');
   const replace = useReplaceCard(card.id);
 
@@ -54,37 +72,30 @@ function ReplaceVirtualSheet({ card, onClose }: CardSheetProps) {
   }
 
   return (
-    <ConfirmationSheet
-      isOpen
-      title={t('replace.virtualTitle')}
+    <Confirmation
       description={t('replace.virtualDescription')}
-      confirmLabel={t('replace.virtual')}
-      cancelLabel={t('options.keep')}
+      label={t('replace.virtual')}
       isLoading={replace.isPending}
-      error={replace.error?.message}
-      onConfirm={() => replace.mutate({}, { onSuccess: showReplacement })}
+      error={replace.error}
+      onPress={() => replace.mutate({}, { onSuccess: showReplacement })}
       onClose={onClose}
     />
   );
 }
 
-export function CardOptionsSheet({ card, onClose }: CardSheetProps) {
+function MenuStep({ card, onClose, onSelect }: StepProps & { onSelect: (step: Step) => void }) {
   const { t } = useTranslation('cards');
-  const cardName = useCardName()(card);
-  const replaceRestriction = useMoneyRestriction({ ignore: ['pinLocked'] });
+  const restriction = useMoneyRestriction({ ignore: ['pinLocked'] });
   const offlineReason = useOfflineReason();
-  const [step, setStep] = useState<'menu' | 'replace' | 'cancel'>('menu');
 
   function startReplacement(): void {
-    if (card.kind === 'virtual') return setStep('replace');
+    if (card.kind === 'virtual') return onSelect('replace');
     onClose();
     router.push(`/cards/${card.id}/replace`);
   }
 
-  if (step === 'cancel') return <CancelSheet card={card} onClose={onClose} />;
-  if (step === 'replace') return <ReplaceVirtualSheet card={card} onClose={onClose} />;
   return (
-    <Sheet isOpen title={cardName} onClose={onClose}>
+    <>
       {card.kind === 'physical' && card.activatedAt && (
         <View className="border-b border-border pb-4">
           <DeliveryTimeline card={card} />
@@ -94,7 +105,7 @@ export function CardOptionsSheet({ card, onClose }: CardSheetProps) {
         icon={RefreshCw}
         title={t(`replace.${card.kind}`)}
         subtitle={t(`replace.hints.${card.kind}`)}
-        disabledReason={replaceRestriction?.message}
+        disabledReason={restriction?.message}
         onPress={startReplacement}
       />
       <ListRow
@@ -103,8 +114,24 @@ export function CardOptionsSheet({ card, onClose }: CardSheetProps) {
         title={t('cancel.action')}
         hasDivider={false}
         disabledReason={offlineReason}
-        onPress={() => setStep('cancel')}
+        onPress={() => onSelect('cancel')}
       />
+    </>
+  );
+}
+
+/** The steps share one sheet, because iOS may not present a modal while it dismisses another. */
+export function CardOptionsSheet(props: StepProps) {
+  const { t } = useTranslation('cards');
+  const cardName = useCardName()(props.card);
+  const [step, setStep] = useState<Step>('menu');
+  const titles = { menu: cardName, replace: t('replace.virtualTitle'), cancel: t('cancel.title', { card: cardName }) };
+
+  return (
+    <Sheet isOpen title={titles[step]} onClose={props.onClose}>
+      {step === 'menu' && <MenuStep {...props} onSelect={setStep} />}
+      {step === 'replace' && <ReplaceVirtualStep {...props} />}
+      {step === 'cancel' && <CancelStep {...props} />}
     </Sheet>
   );
 }

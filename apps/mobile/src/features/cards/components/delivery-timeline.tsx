@@ -50,9 +50,18 @@ export function DeliveryTimeline({ card }: { card: PaymentCard }) {
   const { t } = useTranslation('cards');
   const restriction = useMoneyRestriction();
   const { createdAt, shippedAt, activatedAt, deliveryAddress, trackingCode } = card;
+  const isOnItsWay = card.status === 'shipped';
 
   return (
     <View className="gap-3 pt-2">
+      {isOnItsWay && (
+        <Button
+          label={t('activation.action')}
+          disabledReason={restriction?.message}
+          className="mb-2"
+          onPress={() => router.push(`/cards/${card.id}/activate`)}
+        />
+      )}
       <View role="list" aria-label={t('delivery.title')}>
         <Step
           title={t('delivery.requested')}
@@ -71,17 +80,8 @@ export function DeliveryTimeline({ card }: { card: PaymentCard }) {
           isLast
         />
       </View>
-      {card.status === 'shipped' && (
-        <View>
-          {trackingCode && (
-            <DetailRow label={t('delivery.tracking')} value={trackingCode} copyText={trackingCode} hasDivider={false} />
-          )}
-          <Button
-            label={t('activation.action')}
-            disabledReason={restriction?.message}
-            onPress={() => router.push(`/cards/${card.id}/activate`)}
-          />
-        </View>
+      {isOnItsWay && trackingCode && (
+        <DetailRow label={t('delivery.tracking')} value={trackingCode} copyText={trackingCode} hasDivider={false} />
       )}
     </View>
   );

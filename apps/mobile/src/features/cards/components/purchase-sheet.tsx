@@ -48,7 +48,9 @@ export function PurchaseSheet({ purchase, fix, onClose }: PurchaseSheetProps) {
   const { declineReason, refundedCents, shortfallCents, transactionId } = purchase;
   const state = getPurchaseState(purchase);
   const receiptAction = { label: t('purchase.receipt'), onPress: () => router.push(`/receipt/${transactionId}`) };
-  const action = fix ?? (transactionId ? receiptAction : null);
+  // Unfreezing opens another sheet, which iOS may not present while it dismisses this one. The row offers it.
+  const fixAction = declineReason === 'card_frozen' ? null : fix;
+  const action = transactionId ? receiptAction : fixAction;
 
   const footer = action && (
     <Button
