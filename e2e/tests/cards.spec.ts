@@ -25,7 +25,8 @@ test('acceptance 6: a goal shows its progress and is deleted only once empty', a
   await page.getByRole('button', { name: 'Excluir', exact: true }).click();
   await expect(page.getByText('Esvazie antes de excluir')).toBeVisible();
   await page.getByRole('button', { name: 'Mover tudo para a conta principal' }).click();
-  await page.getByRole('button', { name: 'Excluir subconta' }).click();
+  // The same button now deletes, and it ignores a press that could be a double tap.
+  await page.getByRole('button', { name: 'Excluir subconta' }).click({ delay: 400 });
 
   await expect(page.getByText('Subconta excluída.')).toBeVisible();
   await expect(page).toHaveURL('/');

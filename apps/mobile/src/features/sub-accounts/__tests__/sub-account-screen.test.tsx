@@ -142,6 +142,7 @@ describe('deletion', () => {
     await pressButton('Excluir');
     expect(screen.getByText(/Viagem ainda tem R\$\s200,00/)).toBeOnTheScreen();
     await pressButton('Mover tudo para a conta principal');
+    await advanceTime(1_000);
     await pressButton('Excluir subconta');
 
     expect(await screen.findByText('Subconta excluída.')).toBeOnTheScreen();
