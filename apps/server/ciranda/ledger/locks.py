@@ -1,6 +1,6 @@
 """Row locks of the ledger. The order is: transfers, then accounts."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
@@ -34,8 +34,10 @@ def lock_accounts(account_ids: Collection[UUID]) -> dict[UUID, Account]:
     return {account.id: account for account in accounts}
 
 
-def lock_transfer(transfer_id: UUID, expected_status: TransferStatus) -> LedgerTransfer:
-    transfer = db.session.scalars(lock_rows(select(LedgerTransfer).where(LedgerTransfer.id == transfer_id))).one()
-    if transfer.status is not expected_status:
-        raise TransferStatusError(transfer.id, transfer.status, expected_status)
-    return transfer
+def lock_transfers(transfer_ids: Collection[UUID], expected_status: TransferStatus) -> Sequence[LedgerTransfer]:
+    statement = select(LedgerTransfer).where(LedgerTransfer.id.in_(transfer_ids)).order_by(LedgerTransfer.id)
+    transfers = db.session.scalars(lock_rows(statement)).all()
+    for transfer in transfers:
+        if transfer.status is not expected_status:
+            raise TransferStatusError(transfer.id, transfer.status, expected_status)
+    return transfers

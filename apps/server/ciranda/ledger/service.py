@@ -1,5 +1,6 @@
 """The only code that writes a balance."""
 
+from collections import Counter
 from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
@@ -8,9 +9,9 @@ from ciranda.context import get_current_time
 from ciranda.database import db, generate_id
 from ciranda.ledger.errors import AccountClosedError, InsufficientFundsError
 from ciranda.ledger.instructions import PostedTransfer, StatementEntry, TransferInstruction
-from ciranda.ledger.locks import lock_accounts, lock_transfer
+from ciranda.ledger.locks import lock_accounts, lock_transfers
 from ciranda.ledger.models import Account, Direction, LedgerTransfer, TransactionStatus, TransferStatus
-from ciranda.ledger.reversals import mark_if_fully_refunded, require_refundable
+from ciranda.ledger.reversals import mark_fully_refunded, require_refundable
 from ciranda.ledger.statement_rows import add_statement_row, update_statement_rows
 from ciranda.ledger.system_accounts import SystemAccount
 from ciranda.ledger.write_batch import Row, WriteBatch
@@ -21,9 +22,8 @@ LockedAccounts = Mapping[UUID, Account]
 def post_transfers(instructions: Sequence[TransferInstruction]) -> list[PostedTransfer]:
     """Move money in the given order. Pass every transfer of an operation in one call, so that it locks once."""
     posted_transfers = post_locked_transfers(instructions, lock_instructions(instructions))
-    for instruction in instructions:
-        if instruction.original_transfer_id is not None:
-            mark_if_fully_refunded(instruction.original_transfer_id)
+    if refund_cents_by_transfer_id := sum_refunds_by_original(instructions):
+        mark_fully_refunded(refund_cents_by_transfer_id.keys())
     return posted_transfers
 
 
@@ -97,7 +97,7 @@ def complete_hold(
         transfer, TransactionStatus.COMPLETED, counterparty=counterparty, external_ref=external_ref, details=details
     )
     if transfer.original_transfer_id is not None:
-        mark_if_fully_refunded(transfer.original_transfer_id)
+        mark_fully_refunded([transfer.original_transfer_id])
 
 
 def release_hold(transfer_id: UUID, *, details: dict[str, Any] | None = None) -> None:
@@ -105,11 +105,19 @@ def release_hold(transfer_id: UUID, *, details: dict[str, Any] | None = None) ->
     update_statement_rows(transfer, TransactionStatus.FAILED, details=details)
 
 
-def lock_instructions(instructions: Sequence[TransferInstruction]) -> LockedAccounts:
-    account_ids = set()
+def sum_refunds_by_original(instructions: Sequence[TransferInstruction]) -> Counter[UUID]:
+    cents_by_transfer_id = Counter[UUID]()
     for instruction in instructions:
         if instruction.original_transfer_id is not None:
-            require_refundable(instruction.original_transfer_id, instruction.amount_cents)
+            cents_by_transfer_id[instruction.original_transfer_id] += instruction.amount_cents
+    return cents_by_transfer_id
+
+
+def lock_instructions(instructions: Sequence[TransferInstruction]) -> LockedAccounts:
+    if refund_cents_by_transfer_id := sum_refunds_by_original(instructions):
+        require_refundable(refund_cents_by_transfer_id)
+    account_ids = set()
+    for instruction in instructions:
         account_ids |= {instruction.source_account_id, instruction.destination_account_id}
     return lock_accounts(account_ids)
 
@@ -173,9 +181,9 @@ def add_transfer(
 
 
 def resolve_hold(transfer_id: UUID, status: TransferStatus) -> tuple[LedgerTransfer, Account | None]:
-    transfer = lock_transfer(transfer_id, TransferStatus.PENDING)
+    [transfer] = lock_transfers([transfer_id], TransferStatus.PENDING)
     if transfer.original_transfer_id is not None:
-        lock_transfer(transfer.original_transfer_id, TransferStatus.COMPLETED)
+        lock_transfers([transfer.original_transfer_id], TransferStatus.COMPLETED)
     source = lock_accounts([transfer.source_account_id]).get(transfer.source_account_id)
     if source is not None:
         source.held_cents -= transfer.amount_cents

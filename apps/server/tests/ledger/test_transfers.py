@@ -8,7 +8,7 @@ from ciranda.ledger.balances import LedgerMismatchError
 from ciranda.ledger.errors import AccountClosedError, InsufficientFundsError, RefundExceedsOriginalError
 from ciranda.ledger.models import Account, AccountKind
 from ciranda.modules.accounts.service import open_account
-from tests.support.ledger import ENTRY, build_instruction, create_hold
+from tests.support.ledger import ENTRY, SETTLEMENT_ACCOUNT_ID, build_instruction, create_hold
 from tests.support.users import create_approved_user, credit_account, get_main_account, list_transactions
 
 
@@ -106,6 +106,15 @@ def test_pending_refunds_count_against_the_original_amount():
 
     with pytest.raises(RefundExceedsOriginalError, match="refundable_cents=2000"):
         ledger.reverse_transfer(original.transfer_id, 2_001, debit_entry=ENTRY)
+
+
+def test_refunds_posted_together_count_against_the_original_amount():
+    account = get_main_account(create_approved_user(10_000))
+    original = credit_account(account, 5_000)
+    refund = build_instruction(account.id, SETTLEMENT_ACCOUNT_ID, 3_000, original.transfer_id)
+
+    with pytest.raises(RefundExceedsOriginalError):
+        ledger.post_transfers([refund, refund])
 
 
 def test_verify_ledger_reports_an_edited_balance():

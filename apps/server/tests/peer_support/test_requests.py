@@ -8,6 +8,7 @@ from ciranda.modules.peer_support.tasks import expire_unfunded_requests
 from ciranda.use_cases.block_user import block_user
 from tests.support.client import build_headers
 from tests.support.concurrency import post_in_parallel
+from tests.support.database import capture_statements
 from tests.support.peer_support import add_share, collect_on, create_active_request, create_request, pay_off
 from tests.support.users import (
     PIN,
@@ -127,6 +128,19 @@ def test_parallel_cancellations_refund_each_share_once(requester):
     post_in_parallel([(f"/support/requests/{request.id}/cancel", None, build_headers(requester)) for _ in range(4)])
 
     assert get_main_account(supporter).balance_cents == 20_000
+
+
+def test_cancellation_statement_count_does_not_grow_with_the_shares():
+    def count_statements(share_count):
+        request = create_request()
+        for _ in range(share_count):
+            add_share(request, 1_000)
+        with capture_statements() as statements:
+            cancel_own_request(request.requester_id, request.id)
+            db.session.commit()
+        return len(statements)
+
+    assert count_statements(2) == count_statements(5)
 
 
 def test_active_request_cannot_be_cancelled(client, requester):
