@@ -51,7 +51,8 @@ def handle_coded_error(error: CodedError) -> Response:
 
 
 def handle_unavailable_dependency(error: Exception) -> Response:
-    logger.warning("A dependency failed with %s", type(error).__name__)
+    # Only the types are logged, because a message can hold personal data.
+    logger.warning("A dependency failed with error=%s, cause=%s", type(error).__name__, type(error.__cause__).__name__)
     return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", {})
 
 

@@ -9,6 +9,7 @@ from ciranda.modules.payments.models import PaymentStatus
 from ciranda.modules.payments.partner_payments import (
     PartnerChannel,
     PartnerDecision,
+    resend_due_payment,
     resolve_partner_payment,
     start_partner_payment,
 )
@@ -107,6 +108,18 @@ def test_task_waits_for_the_retry_delay(partner, send_payment, clock):
     assert len(partner.received_keys) == 1
 
 
+def test_overlapping_task_runs_resend_a_payment_once(partner, send_payment, payment_request, clock):
+    partner.replies = [TIMEOUT] * 3
+    send_payment()
+    clock.advance(seconds=15)
+    transfer_id = find_outcome(payment_request).partner_transfer_id
+
+    resend_due_payment(transfer_id)
+    resend_due_payment(transfer_id)
+
+    assert len(partner.received_keys) == 2
+
+
 def test_replay_reports_the_current_status(partner, send_payment, clock):
     partner.replies = [TIMEOUT, COMPLETED]
     send_payment()
@@ -133,3 +146,17 @@ def test_second_decision_changes_nothing(partner, send_payment, payment_request)
     resolve_partner_payment(find_outcome(payment_request).partner_transfer_id, PartnerDecision(PaymentStatus.FAILED))
 
     assert get_funds(payment_request) == {"balance": 7_000, "held": 0}
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_levels"), [(PaymentStatus.COMPLETED, ["ERROR"]), (PaymentStatus.FAILED, [])]
+)
+def test_only_a_contradicting_decision_is_logged(
+    partner, send_payment, payment_request, caplog, status, expected_levels
+):
+    partner.replies = [PartnerRejectedError("refused")]
+    send_payment()
+
+    resolve_partner_payment(find_outcome(payment_request).partner_transfer_id, PartnerDecision(status))
+
+    assert [record.levelname for record in caplog.records] == expected_levels

@@ -94,10 +94,20 @@ def send_partner_payment(transfer_id: UUID, *, is_payer_waiting: bool = False) -
     db.session.commit()
 
 
+def resend_due_payment(transfer_id: UUID) -> None:
+    """Send the payment, unless an overlapping run of the periodic task has sent it since it was selected."""
+    if lock_partner_payment(transfer_id).next_attempt_at <= get_current_time():
+        send_partner_payment(transfer_id)
+
+
 def resolve_partner_payment(transfer_id: UUID, decision: PartnerDecision, *, is_payer_waiting: bool = False) -> bool:
     """Apply a decision from the request, a webhook, the task or an operator. Return False if it changed nothing."""
     payment = lock_partner_payment(transfer_id)
-    if payment.status is not PaymentStatus.PENDING or decision.status is PaymentStatus.PENDING:
+    if decision.status in (PaymentStatus.PENDING, payment.status):
+        return False
+    if payment.status is not PaymentStatus.PENDING:
+        # The ledger and the partner may now disagree about this money, which an operator must reconcile.
+        logger.error("transfer_id=%s has status=%s, but got decision=%s", transfer_id, payment.status, decision.status)
         return False
 
     payment.status = decision.status
