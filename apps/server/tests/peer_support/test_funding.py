@@ -72,7 +72,22 @@ def test_30_percent_cap_sums_a_supporters_shares(post_share):
     request = create_request()
     post_share(request, 25_000)
 
-    assert post_share(request, 5_001).json["details"] == {"maximumCents": 5_000}
+    assert post_share(request, 5_001).json["details"] == {"maximumCents": 5_000, "validAmountsCents": [5_000]}
+
+
+def test_share_above_the_cap_is_refused_with_an_amount_that_leaves_a_valid_remainder(post_share):
+    request = create_request()
+    for amount_cents in (30_000, 30_000, 9_500):
+        add_share(request, amount_cents)
+
+    assert post_share(request, 30_500).json["details"]["validAmountsCents"] == [29_500]
+
+
+def test_supporter_with_under_10_reais_of_allowance_is_offered_no_amount(post_share):
+    request = create_request()
+    post_share(request, 29_500)
+
+    assert post_share(request, 1_000).json["code"] == "support_allowance_used"
 
 
 def test_own_request_cannot_be_funded(post_share, supporter):

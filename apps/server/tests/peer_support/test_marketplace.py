@@ -8,8 +8,8 @@ from ciranda.modules.contacts.models import Contact
 from ciranda.modules.peer_support.savings import set_savings_rate
 from tests.support.client import build_headers
 from tests.support.database import capture_statements
-from tests.support.peer_support import add_share, collect_on, create_active_request, create_request
-from tests.support.users import create_approved_user
+from tests.support.peer_support import add_share, collect_on, create_active_request, create_request, pay_off
+from tests.support.users import create_approved_user, credit_account, get_main_account
 
 
 @pytest.fixture
@@ -144,6 +144,17 @@ def test_share_shows_its_part_of_each_installment(get_json):
     schedule = get_json(f"/support/shares/{request.shares[0].id}", supporters[0])["schedule"]
 
     assert [installment["amountCents"] for installment in schedule] == [6_000, 6_000]
+
+
+def test_paid_off_share_is_compared_with_savings_only_until_the_payoff(get_json):
+    request, supporters = create_active_request()
+    collect_on(date(2027, 2, 11))
+    credit_account(get_main_account(request.requester), 2_000)
+    pay_off(request)
+
+    estimate = get_json(f"/support/shares/{request.shares[0].id}", supporters[0])["estimate"]
+
+    assert estimate == {"expectedReturnCents": 600, "savingsReturnCents": 150}
 
 
 @pytest.mark.parametrize("path", ["/support/requests", "/support/shares", "/support/portfolio"])

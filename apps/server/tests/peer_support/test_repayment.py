@@ -3,16 +3,25 @@ from datetime import date, timedelta
 import pytest
 
 from ciranda import ledger
+from ciranda.clock import get_start_of_day
 from ciranda.database import db
 from ciranda.ledger.models import AccountKind
 from ciranda.modules.accounts.service import open_account
+from ciranda.modules.peer_support.repayment import calculate_payoff_cents
 from ciranda.modules.peer_support.tasks import collect_installments, send_installment_reminders
 from ciranda.use_cases.block_user import block_user
 from tests.support.client import build_headers
 from tests.support.concurrency import run_in_parallel
 from tests.support.ledger import SETTLEMENT_ACCOUNT_ID, build_instruction
-from tests.support.peer_support import collect_on, create_active_request
-from tests.support.users import PIN, credit_account, get_main_account, list_notification_kinds
+from tests.support.peer_support import (
+    add_share,
+    build_share_body,
+    collect_on,
+    create_active_request,
+    create_request,
+    pay_off,
+)
+from tests.support.users import PIN, create_approved_user, credit_account, get_main_account, list_notification_kinds
 
 # Of R$ 1,000 over 12 months at 2%, funded on 2027-01-11.
 INSTALLMENT_CENTS = 9_456
@@ -57,6 +66,20 @@ def test_installment_is_split_among_the_supporters_to_the_centavo():
     collect_on(FIRST_DUE_DATE)
 
     assert list_balances(supporters) == [2_837, 2_837, 2_837, 945]
+
+
+def test_share_paid_from_the_salary_account_returns_to_the_main_account(client):
+    request, supporter = create_request(), create_approved_user()
+    salary_account = open_account(AccountKind.SALARY, owner_id=supporter.id)
+    credit_account(salary_account, 10_000)
+    body = build_share_body(request, 10_000) | {"accountId": str(salary_account.id)}
+    client.post("/support/shares", json=body, headers=build_headers(supporter))
+    for _ in range(3):
+        add_share(request, 30_000)
+
+    pay_off(request)
+
+    assert (salary_account.balance_cents, get_main_account(supporter).balance_cents) == (0, 10_000)
 
 
 def test_payment_notifies_both_sides():
@@ -168,6 +191,24 @@ def test_payoff_charges_no_future_interest(client):
     post_payoff(client, request, 92_544)
 
     assert (request.status, list_balances(supporters)) == ("repaid", [30_600, 30_600, 30_600, 10_200])
+
+
+@pytest.mark.parametrize(
+    ("credit_date", "payoff_date", "expected_cents"),
+    [
+        pytest.param(date(2027, 1, 11), date(2027, 1, 11), 100_000, id="on the day of the credit"),
+        pytest.param(date(2027, 1, 11), date(2027, 2, 10), 101_935, id="30 of 31 days"),
+        pytest.param(date(2027, 1, 31), date(2027, 2, 14), 101_000, id="14 of a clamped month's 28 days"),
+        pytest.param(date(2027, 1, 11), date(2027, 2, 25), 102_926, id="one due installment and 14 of 28 days"),
+    ],
+)
+def test_payoff_includes_the_interest_accrued_so_far(clock, credit_date, payoff_date, expected_cents):
+    clock.set_time(get_start_of_day(credit_date))
+    request, _supporters = create_active_request()
+
+    clock.set_time(get_start_of_day(payoff_date))
+
+    assert calculate_payoff_cents(request) == expected_cents
 
 
 def test_payoff_of_another_amount_leaves_the_schedule_unchanged(client):

@@ -41,11 +41,19 @@ class ShareTooSmallError(CodedError):
         super().__init__(f"amount_cents={amount_cents} < minimum_cents={minimum_cents}", minimum_cents=minimum_cents)
 
 
+class AllowanceUsedError(CodedError):
+    code = "support_allowance_used"
+
+
 class ShareAboveAllowanceError(CodedError):
     code = "support_share_above_allowance"
 
     def __init__(self, amount_cents: int, maximum_cents: int) -> None:
-        super().__init__(f"amount_cents={amount_cents} > maximum_cents={maximum_cents}", maximum_cents=maximum_cents)
+        super().__init__(
+            f"amount_cents={amount_cents} > maximum_cents={maximum_cents}",
+            maximum_cents=maximum_cents,
+            valid_amounts_cents=[maximum_cents],
+        )
 
 
 class ShareAboveRemainderError(ShareAboveAllowanceError):

@@ -6,7 +6,7 @@ from uuid import UUID
 from ciranda import ledger
 from ciranda.context import get_current_date
 from ciranda.database import db
-from ciranda.ledger.models import TransactionType
+from ciranda.ledger.models import Account, AccountKind, TransactionType
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.accounts.service import get_main_account, get_paying_account
 from ciranda.modules.payments.idempotency import Outcome
@@ -38,7 +38,7 @@ def fund_request(supporter: User, *, request_id: UUID, amount_cents: int, accoun
 
     share = SupportShare(
         supporter_id=supporter.id,
-        account_id=paying_account.id,
+        account_id=choose_return_account(supporter, paying_account).id,
         transfer_id=share_transfer.transfer_id,
         amount_cents=amount_cents,
     )
@@ -53,6 +53,11 @@ def fund_request(supporter: User, *, request_id: UUID, amount_cents: int, accoun
         )
         publish_refetch(supporter.id, Topic.SUPPORT)
     return Outcome(transaction_id=share_transfer.debit_transaction_id, resource_id=share.id)
+
+
+def choose_return_account(supporter: User, paying_account: Account) -> Account:
+    """Only a salary deposit may credit a salary account."""
+    return get_main_account(supporter.id) if paying_account.kind is AccountKind.SALARY else paying_account
 
 
 def build_share_instruction(request: SupportRequest, account_id: UUID, amount_cents: int) -> ledger.TransferInstruction:

@@ -75,7 +75,7 @@ class SupportShare(Entity):
 
     request_id: Mapped[UUID] = mapped_column(ForeignKey("support_requests.id"), index=True)
     supporter_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    # The account that paid the share, and to which its refund or repayments go.
+    # Receives the share's refund or repayments.
     account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id"))
     transfer_id: Mapped[UUID] = mapped_column(ForeignKey("ledger_transfers.id"))
     amount_cents: Mapped[int]

@@ -1,10 +1,11 @@
 """Paying installments. The money passes through the escrow account to the supporters in one ledger call."""
 
 from collections.abc import Mapping, Sequence
-from datetime import date
+from decimal import Decimal
 from uuid import UUID
 
 from ciranda import ledger
+from ciranda.clock import convert_to_business_date
 from ciranda.context import get_current_date, get_current_time
 from ciranda.ledger.models import TransactionType
 from ciranda.modules.accounts.service import get_paying_account
@@ -19,6 +20,7 @@ from ciranda.modules.peer_support.participants import (
     notify_supporters,
 )
 from ciranda.modules.peer_support.requests import lock_own_request
+from ciranda.modules.peer_support.schedule import round_to_cents
 from ciranda.modules.users.models import User
 
 
@@ -33,21 +35,27 @@ def pay_next_installment(requester: User, *, request_id: UUID, number: int, acco
     return settle_installments(request, installments, {paying_account.id: installments[0].amount_cents})
 
 
-def get_payoff_part_cents(installment: Installment, current_date: date) -> int:
-    """An installment that is not yet due carries no interest."""
-    return installment.amount_cents if installment.due_date <= current_date else installment.principal_cents
+def calculate_payoff_part_cents(request: SupportRequest, installment: Installment) -> int:
+    """Return the installment's principal, plus its interest in proportion to the days of its month that have passed."""
+    if installment.number == 1:
+        start_date = convert_to_business_date(installment.created_at)
+    else:
+        start_date = request.installments[installment.number - 2].due_date
+    day_count = (installment.due_date - start_date).days
+    elapsed_day_count = min(max((get_current_date() - start_date).days, 0), day_count)
+    interest_cents = installment.amount_cents - installment.principal_cents
+    return installment.principal_cents + round_to_cents(Decimal(interest_cents * elapsed_day_count) / day_count)
 
 
 def calculate_payoff_cents(request: SupportRequest) -> int:
-    current_date = get_current_date()
-    return sum(get_payoff_part_cents(installment, current_date) for installment in request.unpaid_installments)
+    return sum(calculate_payoff_part_cents(request, installment) for installment in request.unpaid_installments)
 
 
 def pay_off_request(requester: User, *, request_id: UUID, amount_cents: int, account_id: UUID | None = None) -> Outcome:
     request = lock_own_request(requester.id, request_id)
-    installments, current_date = request.unpaid_installments, get_current_date()
+    installments = request.unpaid_installments
     for installment in installments:
-        installment.amount_cents = get_payoff_part_cents(installment, current_date)
+        installment.amount_cents = calculate_payoff_part_cents(request, installment)
     payoff_cents = sum(installment.amount_cents for installment in installments)
     if amount_cents != payoff_cents:
         raise RepaymentChangedError(f"amount_cents={amount_cents} is not payoff_cents={payoff_cents}")

@@ -43,7 +43,11 @@ def list_monthly_returns(request: SupportRequest, share_cents: int, savings_rate
     monthly_returns = []
     for installment in project_schedule(request):
         interest_cents = (installment.amount_cents - installment.principal_cents) * share_fraction
-        savings_cents = installment.opening_balance_cents * savings_rate * share_fraction
+        # A payoff lowers an installment's interest, and the savings yield of that month is lowered in proportion.
+        if request.monthly_rate > 0:
+            savings_cents = interest_cents * savings_rate / request.monthly_rate
+        else:
+            savings_cents = installment.opening_balance_cents * savings_rate * share_fraction
         expected_cents = min(interest_cents, SAVINGS_MULTIPLE_CAP * savings_cents)
         monthly_returns.append(MonthlyReturn(installment.due_date, expected_cents, savings_cents))
     return monthly_returns

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from ciranda.modules.peer_support.errors import (
+    AllowanceUsedError,
     OwnRequestError,
     RequestNotOpenError,
     ShareAboveAllowanceError,
@@ -43,14 +44,16 @@ def validate_share(request: SupportRequest, supporter_id: UUID, amount_cents: in
     if amount_cents < MINIMUM_SHARE_CENTS:
         raise ShareTooSmallError(amount_cents, MINIMUM_SHARE_CENTS)
 
-    allowance_cents = calculate_allowance_cents(request, supporter_id)
-    if amount_cents > request.remaining_cents and request.remaining_cents <= allowance_cents:
-        raise ShareAboveRemainderError(amount_cents, request.remaining_cents)
-    if amount_cents > allowance_cents:
-        raise ShareAboveAllowanceError(amount_cents, allowance_cents)
+    maximum_cents = calculate_maximum_share_cents(request, supporter_id)
+    if maximum_cents == 0:
+        raise AllowanceUsedError(f"supporter_id={supporter_id} has no valid share left in request_id={request.id}")
+    if amount_cents > maximum_cents == request.remaining_cents:
+        raise ShareAboveRemainderError(amount_cents, maximum_cents)
+    if amount_cents > calculate_allowance_cents(request, supporter_id):
+        raise ShareAboveAllowanceError(amount_cents, maximum_cents)
     if 0 < request.remaining_cents - amount_cents < MINIMUM_SHARE_CENTS:
         nearest_amounts_cents = (request.remaining_cents - MINIMUM_SHARE_CENTS, request.remaining_cents)
         valid_amounts_cents = [
-            cents for cents in nearest_amounts_cents if MINIMUM_SHARE_CENTS <= cents <= allowance_cents
+            cents for cents in nearest_amounts_cents if MINIMUM_SHARE_CENTS <= cents <= maximum_cents
         ]
         raise ShareLeavesSmallRemainderError(amount_cents, valid_amounts_cents)
