@@ -39,6 +39,8 @@ runScript(async () => {
   await runServices({
     api: buildApiCommand(['--host', '0.0.0.0', '--port', API_PORT, '--reload'], serverEnvironment),
     worker: buildWorkerCommand(['--beat'], serverEnvironment),
-    expo: buildExpoCommand(MOBILE_DEV_DIRECTORY, ['start', '--dev-client', '--port', EXPO_PORT]),
+    expo: buildExpoCommand(MOBILE_DEV_DIRECTORY, ['start', '--dev-client', '--port', EXPO_PORT], {
+      EXPO_PUBLIC_API_PORT: API_PORT,
+    }),
   });
 });
