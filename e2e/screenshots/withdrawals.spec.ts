@@ -5,7 +5,7 @@ import { enterPin, expect, setDevSetting, test } from '../support/fixtures';
 const MARINA_PHONE = '+5511987654321';
 
 test('withdrawal code', async ({ page, simulator, openApp, advanceClock }) => {
-  const user = await simulator.signIn(MARINA_PHONE);
+  const user = await simulator.createUser({ balanceCents: 284_760 });
   await setDevSetting(page, 'locationPermission', 'granted');
   await openApp(user, '/withdraw');
   await page.getByRole('checkbox', { name: /^R\$\s40$/ }).click();

@@ -111,3 +111,15 @@ test('the map works with the location permission denied', async ({ page, simulat
   await expect(page.getByText('Sem acesso à localização')).toBeVisible();
   await expect(page.getByRole('button', { name: / km/ }).first()).toBeVisible();
 });
+
+test('dragging the sheet up expands the list', async ({ page, simulator, openApp }) => {
+  await openApp(await simulator.createUser(), '/withdraw/map');
+  await page.getByRole('heading', { name: 'Pontos mais próximos' }).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(150, 200, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: 'Mostrar o mapa' })).toBeVisible();
+  await expect(page.getByRole('button', { name: / km/ }).nth(6)).toBeInViewport();
+});

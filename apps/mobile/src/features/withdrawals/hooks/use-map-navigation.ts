@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { CashPoint } from '@/services/cash-points/cash-point';
 import type { Coordinates } from '@/services/location';
@@ -7,12 +8,18 @@ import { playHaptic } from '@/shared/lib/haptics';
 
 import { useStoredCamera } from '../api/map-queries';
 
-const BRAZIL_CAMERA: MapCamera = { center: { latitude: -10.5, longitude: -53.5 }, zoom: 2.5 };
+const BRAZIL_CENTER = { latitude: -10.5, longitude: -53.5 };
+/** The window height at which Brazil fits above the sheet at zoom 0. Each zoom level doubles it. */
+const BRAZIL_FIT_HEIGHT = 150;
 
 interface Selection {
   cashPoint: CashPoint;
   /** The map's centre before it moved to the point. */
   previousCenter: Coordinates;
+}
+
+function buildBrazilCamera(windowHeight: number): MapCamera {
+  return { center: BRAZIL_CENTER, zoom: Math.max(Math.log2(windowHeight / BRAZIL_FIT_HEIGHT), ZOOM_LIMITS.minZoom) };
 }
 
 function buildCloseCamera({ latitude, longitude }: Coordinates): MapCamera {
@@ -22,10 +29,11 @@ function buildCloseCamera({ latitude, longitude }: Coordinates): MapCamera {
 /** The camera and the selected point. The map opens at `initialPoint`, the last position, the user, or on Brazil. */
 export function useMapNavigation(initialPoint: CashPoint | undefined, userLocation: Coordinates | null) {
   const mapRef = useRef<MapViewHandle>(null);
+  const { height } = useWindowDimensions();
   const { storedCamera, storeCamera } = useStoredCamera();
   const [camera, setCamera] = useState(() => {
     if (initialPoint) return buildCloseCamera(initialPoint);
-    return storedCamera ?? (userLocation ? buildCloseCamera(userLocation) : BRAZIL_CAMERA);
+    return storedCamera ?? (userLocation ? buildCloseCamera(userLocation) : buildBrazilCamera(height));
   });
   const [selection, setSelection] = useState<Selection | null>(
     initialPoint ? { cashPoint: initialPoint, previousCenter: camera.center } : null,

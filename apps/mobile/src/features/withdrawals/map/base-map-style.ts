@@ -101,7 +101,7 @@ function buildLabelLayers(colors: MapColors): LayerSpecification[] {
         'text-font': SEMIBOLD_FONT,
         'text-size': ['case', isLargeCity, 13, 11],
         'text-max-width': 5,
-        // A capital's label may move clear of its cluster. Any other label stays at its city or is dropped.
+        // From afar, a capital's label may move clear of its cluster. Any other label stays at its city or is dropped.
         'text-variable-anchor': [
           'center',
           'top',
@@ -113,7 +113,7 @@ function buildLabelLayers(colors: MapColors): LayerSpecification[] {
           'bottom-left',
           'bottom-right',
         ],
-        'text-radial-offset': ['case', isCapital, 2.2, 0.7],
+        'text-radial-offset': ['step', ['zoom'], ['case', isCapital, 2.2, 0.7], 8, 0.7],
         'symbol-sort-key': ['-', 0, ['get', 'population']],
       },
       paint: { 'text-color': ['case', isLargeCity, colors.text, colors.mutedText], ...halo },
