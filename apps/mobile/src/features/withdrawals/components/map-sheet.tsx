@@ -43,9 +43,13 @@ function useSheetDrag(isExpanded: boolean, onExpandedChange: (isExpanded: boolea
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        // A drag that starts on one of the header's buttons also resizes the sheet.
         onMoveShouldSetPanResponder: (_, { dy }) => Math.abs(dy) > DRAG_START_DISTANCE,
+        onPanResponderTerminationRequest: () => false,
         onPanResponderMove: (_, { dy }) => height.set(clamp(restingHeight - dy, collapsedHeight, expandedHeight)),
-        onPanResponderEnd: (_, { dy }) => {
+        onPanResponderTerminate: () => height.set(withTiming(restingHeight)),
+        onPanResponderRelease: (_, { dy }) => {
           height.set(withTiming(restingHeight));
           if (Math.abs(dy) > DRAG_COMMIT_DISTANCE) onExpandedChange(dy < 0);
         },
@@ -64,7 +68,7 @@ export function MapSheet({ isExpanded, onExpandedChange, header, footer, childre
   return (
     <Animated.View style={[{ position: 'absolute', left: 0, right: 0, bottom: 0 }, heightStyle]}>
       <View className="flex-1 rounded-t-sheet bg-surface" style={{ paddingBottom: useBottomMargin() }}>
-        <View className="px-5" {...panHandlers}>
+        <View className="select-none px-5" {...panHandlers}>
           <Touchable
             aria-label={t(isExpanded ? 'map.collapse' : 'map.expand')}
             hitSlop={{ top: 10, bottom: 10 }}
