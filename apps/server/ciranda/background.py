@@ -13,7 +13,7 @@ from celery import Celery, Task, shared_task
 from celery.schedules import crontab
 from flask import Flask
 from kombu.exceptions import OperationalError
-from sqlalchemy import Select
+from sqlalchemy import Select, select
 
 from ciranda.clock import BUSINESS_TIME_ZONE
 from ciranda.database import db, run_after_commit
@@ -76,8 +76,9 @@ def process_each(id_statement: Select[UUID], process_row: Callable[[UUID], objec
 
     A row that fails is logged and skipped, so that it cannot block the rows after it.
     """
-    id_column = id_statement.selected_columns[0]
-    batch_statement = id_statement.order_by(id_column).limit(BATCH_SIZE)
+    # Without MATERIALIZED, the planner may walk the whole primary key for its order instead of the filter's index.
+    id_column = id_statement.cte().prefix_with("MATERIALIZED").columns[0]
+    batch_statement = select(id_column).order_by(id_column).limit(BATCH_SIZE)
     row_ids = db.session.scalars(batch_statement).all()
     while row_ids:
         for row_id in row_ids:

@@ -17,6 +17,7 @@ from sqlalchemy import (
     ColumnElement,
     DateTime,
     Enum,
+    Index,
     MetaData,
     Numeric,
     Select,
@@ -111,4 +112,16 @@ def acquire_named_lock(name: str) -> None:
 
 def match_search_text(column: SQLColumnExpression[Any], search_text: str) -> ColumnElement[bool]:
     """Test whether `column` contains `search_text`, ignoring case and accents. No character is a wildcard."""
-    return func.strpos(func.lower(func.unaccent(column)), func.lower(func.unaccent(search_text))) > 0
+    return match_folded_text(func.lower(func.unaccent(column)), search_text)
+
+
+def match_folded_text(column: SQLColumnExpression[str], search_text: str) -> ColumnElement[bool]:
+    """Do as `match_search_text` on a column that SQL's `fold_text` generates. It can use `build_search_index`."""
+    # Folding comes first, because it turns full-width characters into wildcards.
+    return column.contains(func.regexp_replace(func.fold_text(search_text), r"[\\%_]", r"\\\&", "g"))
+
+
+def build_search_index(*column_names: str) -> Index:
+    """Return a trigram index, which serves substring searches in any of the columns."""
+    operator_classes = dict.fromkeys(column_names, "gin_trgm_ops")
+    return Index(None, *column_names, postgresql_using="gin", postgresql_ops=operator_classes)

@@ -122,6 +122,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("folded_name", sa.Text(), sa.Computed("fold_text(name)", persisted=True), nullable=False),
         sa.Column("cpf", sa.Text(), nullable=False),
         sa.Column("birth_date", sa.Date(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
@@ -155,6 +156,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("status IN ('approved', 'blocked')"),
     )
     op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_users_folded_name_cpf_phone"),
+        "users",
+        ["folded_name", "cpf", "phone"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"folded_name": "gin_trgm_ops", "cpf": "gin_trgm_ops", "phone": "gin_trgm_ops"},
+    )
     op.create_index(
         op.f("ix_users_phone"), "users", ["phone"], unique=True, postgresql_where=sa.text("is_phone_attached")
     )
@@ -372,6 +381,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
+    op.create_index(op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False)
     op.create_index(
         "ix_notifications_unread",
         "notifications",
@@ -481,11 +491,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_recovery_requests")),
     )
     op.create_index(
-        op.f("ix_recovery_requests_created_at"),
+        op.f("ix_recovery_requests_status_created_at_id"),
         "recovery_requests",
-        ["created_at"],
+        ["status", "created_at", "id"],
         unique=False,
-        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(op.f("ix_recovery_requests_user_id"), "recovery_requests", ["user_id"], unique=False)
     op.create_table(
@@ -515,11 +524,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_registrations")),
     )
     op.create_index(
-        op.f("ix_registrations_created_at"),
-        "registrations",
-        ["created_at"],
-        unique=False,
-        postgresql_where=sa.text("status = 'pending'"),
+        op.f("ix_registrations_status_created_at_id"), "registrations", ["status", "created_at", "id"], unique=False
     )
     op.create_index(op.f("ix_registrations_user_id"), "registrations", ["user_id"], unique=False)
     op.create_table(
@@ -651,6 +656,12 @@ def upgrade() -> None:
         sa.Column("address", sa.Text(), nullable=False),
         sa.Column("city", sa.Text(), nullable=False),
         sa.Column("state", sa.Text(), nullable=False),
+        sa.Column(
+            "folded_description",
+            sa.Text(),
+            sa.Computed("fold_text(name || ' ' || address || ' ' || city)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("pix_key", sa.Text(), nullable=False),
         sa.Column(
             "status",
@@ -666,6 +677,14 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_merchants_category_sort_name_id"), "merchants", ["category", "sort_name", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_merchants_folded_description"),
+        "merchants",
+        ["folded_description"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"folded_description": "gin_trgm_ops"},
     )
     op.create_index(op.f("ix_merchants_next_payout_at"), "merchants", ["next_payout_at"], unique=False)
     op.create_index(op.f("ix_merchants_sort_name_id"), "merchants", ["sort_name", "id"], unique=False)
@@ -832,6 +851,13 @@ def upgrade() -> None:
         ["due_date"],
         unique=False,
         postgresql_where=sa.text("paid_at IS NULL"),
+    )
+    op.create_index(
+        "ix_installments_late",
+        "installments",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("late_at IS NOT NULL AND paid_at IS NULL"),
     )
     op.create_table(
         "salary_deposits",
@@ -1628,6 +1654,11 @@ def downgrade() -> None:
     op.drop_table("support_shares")
     op.drop_table("salary_deposits")
     op.drop_index(
+        "ix_installments_late",
+        table_name="installments",
+        postgresql_where=sa.text("late_at IS NOT NULL AND paid_at IS NULL"),
+    )
+    op.drop_index(
         op.f("ix_installments_due_date"), table_name="installments", postgresql_where=sa.text("paid_at IS NULL")
     )
     op.drop_table("installments")
@@ -1669,6 +1700,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_merchants_status"), table_name="merchants")
     op.drop_index(op.f("ix_merchants_sort_name_id"), table_name="merchants")
     op.drop_index(op.f("ix_merchants_next_payout_at"), table_name="merchants")
+    op.drop_index(
+        op.f("ix_merchants_folded_description"),
+        table_name="merchants",
+        postgresql_using="gin",
+        postgresql_ops={"folded_description": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_merchants_category_sort_name_id"), table_name="merchants")
     op.drop_table("merchants")
     op.drop_index(op.f("ix_ledger_transfers_source_account_id"), table_name="ledger_transfers")
@@ -1689,16 +1726,10 @@ def downgrade() -> None:
     )
     op.drop_table("transfer_limits")
     op.drop_index(op.f("ix_registrations_user_id"), table_name="registrations")
-    op.drop_index(
-        op.f("ix_registrations_created_at"), table_name="registrations", postgresql_where=sa.text("status = 'pending'")
-    )
+    op.drop_index(op.f("ix_registrations_status_created_at_id"), table_name="registrations")
     op.drop_table("registrations")
     op.drop_index(op.f("ix_recovery_requests_user_id"), table_name="recovery_requests")
-    op.drop_index(
-        op.f("ix_recovery_requests_created_at"),
-        table_name="recovery_requests",
-        postgresql_where=sa.text("status = 'pending'"),
-    )
+    op.drop_index(op.f("ix_recovery_requests_status_created_at_id"), table_name="recovery_requests")
     op.drop_table("recovery_requests")
     op.drop_index(op.f("ix_pix_keys_value"), table_name="pix_keys")
     op.drop_index(op.f("ix_pix_keys_user_id"), table_name="pix_keys")
@@ -1714,6 +1745,7 @@ def downgrade() -> None:
     op.drop_table("phone_verifications")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index("ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("read_at IS NULL"))
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_device_sessions_user_id"), table_name="device_sessions")
@@ -1735,6 +1767,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_accounts_owner_id"), table_name="accounts")
     op.drop_table("accounts")
     op.drop_index(op.f("ix_users_phone"), table_name="users", postgresql_where=sa.text("is_phone_attached"))
+    op.drop_index(
+        op.f("ix_users_folded_name_cpf_phone"),
+        table_name="users",
+        postgresql_using="gin",
+        postgresql_ops={"folded_name": "gin_trgm_ops", "cpf": "gin_trgm_ops", "phone": "gin_trgm_ops"},
+    )
     op.drop_index(op.f("ix_users_created_at_id"), table_name="users")
     op.drop_index(
         op.f("ix_users_cpf"), table_name="users", postgresql_where=sa.text("status IN ('approved', 'blocked')")

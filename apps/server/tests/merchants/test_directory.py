@@ -52,10 +52,12 @@ def test_search_matches_name_city_and_code(client, headers, search_text):
     assert list_names(client, headers, search=search_text) == ["Açaí do Pará"]
 
 
-def test_search_has_no_wildcards(client, headers):
-    create_merchant()
+@pytest.mark.parametrize("search_text", ["%", "_", "\\", "\uff05"])
+def test_search_has_no_wildcards(client, headers, search_text):
+    create_merchant("Padaria")
+    create_merchant("Suco 100% a_b c\\d")
 
-    assert list_names(client, headers, search="%") == []
+    assert list_names(client, headers, search=search_text) == ["Suco 100% a_b c\\d"]
 
 
 def test_category_also_filters_favorites(client, headers):

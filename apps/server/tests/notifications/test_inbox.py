@@ -1,6 +1,7 @@
 from ciranda.database import db
 from ciranda.modules.notifications.models import SubjectType
 from ciranda.modules.notifications.service import notify_user
+from ciranda.modules.notifications.tasks import delete_old_notifications
 from tests.support.client import build_headers
 from tests.support.users import create_approved_user
 
@@ -69,3 +70,16 @@ def test_reading_all_affects_only_own_notifications(client):
     client.post("/notifications/read", headers=build_headers(user))
 
     assert (get_summary(client, user)["unreadCount"], get_summary(client, other_user)["unreadCount"]) == (0, 1)
+
+
+def test_notification_is_deleted_after_a_year(client, clock):
+    user = create_approved_user()
+    create_notification(user)
+    clock.advance(days=2)
+    recent_notification = create_notification(user)
+    clock.advance(days=364)
+
+    delete_old_notifications()
+
+    items = client.get("/notifications", headers=build_headers(user)).json["items"]
+    assert [item["id"] for item in items] == [str(recent_notification.id)]

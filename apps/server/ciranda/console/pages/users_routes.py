@@ -12,7 +12,7 @@ from ciranda.console.blueprints import create_console_blueprint
 from ciranda.console.forms import ConsoleForm, ReasonField
 from ciranda.console.models import AuditAction
 from ciranda.console.pagination import get_page_request, get_search_text, paginate
-from ciranda.database import db, match_search_text
+from ciranda.database import db, match_folded_text
 from ciranda.errors import NotFoundError
 from ciranda.modules.accounts.service import list_accounts
 from ciranda.modules.registration.service import find_latest_registration
@@ -38,7 +38,7 @@ def get_user(user_id: UUID) -> User:
 @blueprint.get("")
 def list_users() -> str:
     search_text = get_search_text()
-    conditions = [match_search_text(User.name, word) for word in search_text.split()]
+    conditions = [match_folded_text(User.folded_name, word) for word in search_text.split()]
     page = paginate(select(User).where(*conditions), [User.created_at, User.id])
     return render_template("console/users/list.html", page=page, search_text=search_text)
 

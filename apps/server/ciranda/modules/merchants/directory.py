@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, and_, delete, func, or_, select, true
 
 from ciranda.context import get_current_time
-from ciranda.database import db, match_search_text
+from ciranda.database import db, match_folded_text
 from ciranda.formats.merchant_code import normalize_merchant_code
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.merchants.errors import FavoriteLimitError
@@ -73,8 +73,7 @@ def match_merchant(search_text: str) -> ColumnElement[bool]:
     """Match a merchant's code, or every word of `search_text` in its name, address and city."""
     if not search_text:
         return true()
-    description = func.concat_ws(" ", Merchant.name, Merchant.address, Merchant.city)
-    has_every_word = and_(*(match_search_text(description, word) for word in search_text.split()))
+    has_every_word = and_(*(match_folded_text(Merchant.folded_description, word) for word in search_text.split()))
     return or_(has_every_word, Merchant.code == normalize_merchant_code(search_text))
 
 

@@ -2,10 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from ciranda.database import Base, Entity
+from ciranda.database import Base, Entity, build_search_index
 from ciranda.formats.merchant_code import format_merchant_code
 from ciranda.formats.tax_id import format_tax_id
 from ciranda.modules.payments.models import PartnerPayment
@@ -33,7 +33,11 @@ class MerchantStatus(StrEnum):
 
 class Merchant(Entity):
     __tablename__ = "merchants"
-    __table_args__ = (Index(None, "sort_name", "id"), Index(None, "category", "sort_name", "id"))
+    __table_args__ = (
+        Index(None, "sort_name", "id"),
+        Index(None, "category", "sort_name", "id"),
+        build_search_index("folded_description"),
+    )
 
     account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id"))
     code: Mapped[str] = mapped_column(unique=True)
@@ -45,6 +49,9 @@ class Merchant(Entity):
     address: Mapped[str]
     city: Mapped[str]
     state: Mapped[str]
+    folded_description: Mapped[str] = mapped_column(
+        Computed("fold_text(name || ' ' || address || ' ' || city)", persisted=True), deferred=True
+    )
     pix_key: Mapped[str]
     status: Mapped[MerchantStatus] = mapped_column(default=MerchantStatus.PENDING, index=True)
     suspension_reason: Mapped[str | None]

@@ -31,6 +31,7 @@ class Notification(Entity):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
+        Index(None, "created_at"),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
     )
 

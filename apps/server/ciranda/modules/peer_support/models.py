@@ -89,6 +89,7 @@ class Installment(Entity):
     __table_args__ = (
         UniqueConstraint("request_id", "number"),
         Index(None, "due_date", postgresql_where=text("paid_at IS NULL")),
+        Index("ix_installments_late", "id", postgresql_where=text("late_at IS NOT NULL AND paid_at IS NULL")),
     )
 
     request_id: Mapped[UUID] = mapped_column(ForeignKey("support_requests.id"))

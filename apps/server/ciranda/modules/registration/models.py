@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ciranda.database import Entity
@@ -45,7 +45,7 @@ class Registration(IdentityReview):
     """One application. A resubmission is a new row, so a decision always refers to what the operator saw."""
 
     __tablename__ = "registrations"
-    __table_args__ = (Index(None, "created_at", postgresql_where=text("status = 'pending'")),)
+    __table_args__ = (Index(None, "status", "created_at", "id"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     name: Mapped[str]
@@ -59,7 +59,7 @@ class RecoveryRequest(IdentityReview):
     """A request to give an account this phone and a new PIN."""
 
     __tablename__ = "recovery_requests"
-    __table_args__ = (Index(None, "created_at", postgresql_where=text("status = 'pending'")),)
+    __table_args__ = (Index(None, "status", "created_at", "id"),)
 
     # None when the CPF has no account. The request is queued all the same, so that its timing reveals nothing.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)

@@ -42,9 +42,11 @@ def resolve_period(statement_filter: StatementFilter) -> tuple[date, date]:
 
 
 def build_conditions(user_id: UUID, statement_filter: StatementFilter) -> list[ColumnElement[bool]]:
-    conditions = [Transaction.owner_id == user_id]
-    if statement_filter.account_id is not None:
-        conditions.append(Transaction.account_id == get_owned_account(user_id, statement_filter.account_id).id)
+    # An account implies its owner. Given both, the planner expects few rows and sorts the whole history.
+    if statement_filter.account_id is None:
+        conditions = [Transaction.owner_id == user_id]
+    else:
+        conditions = [Transaction.account_id == get_owned_account(user_id, statement_filter.account_id).id]
     if statement_filter.start_date is not None:
         conditions.append(Transaction.created_at >= get_start_of_day(statement_filter.start_date))
     if statement_filter.end_date is not None:

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, update
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import selectinload
 
 from ciranda.context import get_current_time
 from ciranda.database import db, lock_rows
@@ -89,7 +89,7 @@ def get_money_request(user_id: UUID, money_request_id: UUID) -> MoneyRequest:
 
 def list_money_requests(user_id: UUID, page_request: PageRequest, *, is_awaiting_user: bool) -> Page[MoneyRequest]:
     condition = (MoneyRequest.payer_id == user_id) & match_open() if is_awaiting_user else match_party(user_id)
-    statement = select(MoneyRequest).where(condition).options(joinedload(MoneyRequest.requester))
+    statement = select(MoneyRequest).where(condition).options(selectinload(MoneyRequest.requester))
     return fetch_page(statement, [MoneyRequest.created_at, MoneyRequest.id], page_request)
 
 

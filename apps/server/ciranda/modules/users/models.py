@@ -3,10 +3,10 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from ciranda.database import Base, Entity
+from ciranda.database import Base, Entity, build_search_index
 from ciranda.translations import Language
 
 
@@ -25,9 +25,11 @@ class User(Entity):
         # An application holds no claim on its CPF, so a false one cannot block the real owner.
         Index(None, "cpf", unique=True, postgresql_where=text("status IN ('approved', 'blocked')")),
         Index(None, "created_at", "id"),
+        build_search_index("folded_name", "cpf", "phone"),
     )
 
     name: Mapped[str]
+    folded_name: Mapped[str] = mapped_column(Computed("fold_text(name)", persisted=True), deferred=True)
     cpf: Mapped[str]
     birth_date: Mapped[date]
     phone: Mapped[str]
