@@ -1,10 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ciranda.database import db
 from ciranda.errors import NotFoundError
 from ciranda.ledger.models import Account, AccountKind
+
+SELECT_MAIN_ACCOUNT = select(Account).where(Account.owner_id == bindparam("user_id"), Account.kind == AccountKind.MAIN)
 
 
 def open_account(kind: AccountKind, *, owner_id: UUID | None = None, parent_account_id: UUID | None = None) -> Account:
@@ -21,8 +23,7 @@ def list_accounts(user_id: UUID) -> list[Account]:
 
 
 def get_main_account(user_id: UUID) -> Account:
-    statement = select(Account).where(Account.owner_id == user_id, Account.kind == AccountKind.MAIN)
-    return db.session.scalars(statement).one()
+    return db.session.scalars(SELECT_MAIN_ACCOUNT, {"user_id": user_id}).one()
 
 
 def get_owned_account(user_id: UUID, account_id: UUID) -> Account:

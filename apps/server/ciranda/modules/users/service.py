@@ -10,6 +10,7 @@ from ciranda.modules.users.models import User, UserStatus
 from ciranda.translations import Language
 
 LOCK_USER = lock_rows(select(User).where(User.id == bindparam("user_id")))
+SELECT_USER_BY_PHONE = select(User).where(User.phone == bindparam("phone"), User.is_phone_attached)
 
 
 def get_user(user_id: UUID) -> User:
@@ -22,7 +23,7 @@ def lock_user(user_id: UUID) -> User:
 
 
 def find_user_by_phone(phone: str) -> User | None:
-    return db.session.scalar(select(User).where(User.phone == phone, User.is_phone_attached))
+    return db.session.scalar(SELECT_USER_BY_PHONE, {"phone": phone})
 
 
 def find_user_by_cpf(cpf: str) -> User | None:
