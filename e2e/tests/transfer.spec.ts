@@ -12,7 +12,7 @@ async function submitAmount(page: Page, digits: string, pin: string): Promise<vo
 async function sendUnansweredPix(page: Page, simulator: Simulator, pin: string): Promise<void> {
   await page.getByRole('searchbox').fill('helena@example.com');
   await page.getByRole('button', { name: /Transferir para esta chave/ }).click();
-  await expect(page.getByText('Primeira transferência. Confira o nome.')).toBeVisible();
+  await expect(page.getByText('1ª vez')).toBeVisible();
   await simulator.post('/faults', { partner: 'pix', fault: 'timeout' });
   await submitAmount(page, '3000', pin);
   await expect(page.getByRole('heading', { name: 'Processando' })).toBeVisible();

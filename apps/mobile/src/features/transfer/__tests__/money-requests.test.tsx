@@ -31,6 +31,12 @@ describe('money requests', () => {
     expect(await screen.findByText('Você pediu a Carla')).toBeOnTheScreen();
   });
 
+  it('refuses an amount that no limit would let the contact pay', async () => {
+    await requestMoney('9000000');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/O máximo é R\$\s50\.000,00/);
+  });
+
   it('shows why a request was not sent', async () => {
     fakeApi.fail('post', '/money-requests', new Refusal(429, 'too_many_money_requests', 'Você já fez 3 pedidos.'));
 

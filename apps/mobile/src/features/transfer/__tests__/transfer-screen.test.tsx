@@ -4,7 +4,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { buildContact, buildMoneyRequest, buildRecipient, transfers } from '@test/fake-api/handlers/transfer';
 import { advanceTime, buildPendingUser, fakeApi, pressButton, renderApp } from '@test/index';
 
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+jest.mock('expo-clipboard');
 
 const BR_CODE = `00020126580014br.gov.bcb.pix${'0'.repeat(80)}6304ABCD`;
 

@@ -8,16 +8,17 @@ import { type AmountEntry, AmountScreen } from '@/shared/payment';
 import { PinSheet } from '@/shared/pin';
 
 import { type Limit, useChangeLimit } from '../api/limit-queries';
+import { useMaximumLimitCheck } from '../hooks/use-limit-check';
 import { LIMIT_ICONS } from './limit-card';
 
 interface LimitEditorProps {
   limit: Limit;
-  maximumLimitCents: number;
   onDone: () => void;
 }
 
-export function LimitEditor({ limit, maximumLimitCents, onDone }: LimitEditorProps) {
+export function LimitEditor({ limit, onDone }: LimitEditorProps) {
   const { t } = useTranslation('transfer', { keyPrefix: 'limits' });
+  const checkMaximum = useMaximumLimitCheck();
   const change = useChangeLimit();
   const [increasedCents, setIncreasedCents] = useState<number>();
 
@@ -47,9 +48,7 @@ export function LimitEditor({ limit, maximumLimitCents, onDone }: LimitEditorPro
         source="none"
         ignoredRestrictions={['pinLocked']}
         isSubmitting={change.isPending}
-        validateAmount={(cents) =>
-          cents > maximumLimitCents ? t('maximum', { amount: formatMoney(maximumLimitCents) }) : null
-        }
+        validateAmount={checkMaximum}
         onSubmit={submitAmount}
       >
         <Text variant="caption" className="mb-2 text-center">

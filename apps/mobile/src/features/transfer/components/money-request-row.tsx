@@ -29,7 +29,6 @@ export function MoneyRequestRow({ moneyRequest }: { moneyRequest: MoneyRequest }
     <ListRow
       title={counterparty}
       subtitle={`${t(isIncoming ? 'incoming' : 'outgoing')} · ${formatTimeOrDay(createdAt)}`}
-      subtitleLineCount={1}
       leading={<Avatar name={counterparty} />}
       trailing={
         <View className="items-end gap-0.5">

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { hasErrorCode } from '@/shared/api';
-import { Avatar, Banner, ListRow, Text } from '@/shared/components/ui';
+import { Avatar, Badge, ListRow, Text } from '@/shared/components/ui';
 import { type AmountEntry, definePaymentRequest, PaymentScreen } from '@/shared/payment';
 
 import type { Recipient } from '../api/recipient-queries';
@@ -21,8 +21,12 @@ function RecipientHeader({ recipient }: { recipient: Recipient }) {
 
   return (
     <View className="gap-2">
-      <ListRow title={name} subtitle={`${taxId} · ${institution}`} leading={<Avatar name={name} tone="primary" />} />
-      {isFirstTime && <Banner message={t('firstTime')} />}
+      <ListRow
+        title={name}
+        subtitle={`${taxId} · ${institution}`}
+        leading={<Avatar name={name} tone="primary" />}
+        trailing={isFirstTime && <Badge label={t('firstTime')} tone="warning" />}
+      />
       {description ? (
         <Text color="mutedText" className="mt-1 text-center">
           {description}

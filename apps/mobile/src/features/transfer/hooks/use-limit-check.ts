@@ -18,3 +18,12 @@ export function useLimitCheck(): (amountCents: number) => string | undefined {
     return t(`${lowestLimit.period}.exceeded`, { amount: formatMoney(lowestLimit.remainingCents) });
   };
 }
+
+/** Returns a check against the highest limit that anyone can have, which also bounds a payable request. */
+export function useMaximumLimitCheck(): (amountCents: number) => string | undefined {
+  const { t } = useTranslation('transfer', { keyPrefix: 'limits' });
+  const maximumCents = useQuery(limitListQuery).data?.maximumLimitCents ?? Infinity;
+
+  return (amountCents) =>
+    amountCents > maximumCents ? t('maximum', { amount: formatMoney(maximumCents) }) : undefined;
+}

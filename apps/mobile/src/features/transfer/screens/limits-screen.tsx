@@ -26,9 +26,7 @@ export function LimitsScreen() {
   useBackInterception(editedPeriod !== undefined, closeEditor);
 
   const editedLimit = query.data?.items.find(({ period }) => period === editedPeriod);
-  if (query.data && editedLimit) {
-    return <LimitEditor limit={editedLimit} maximumLimitCents={query.data.maximumLimitCents} onDone={closeEditor} />;
-  }
+  if (editedLimit) return <LimitEditor limit={editedLimit} onDone={closeEditor} />;
 
   return (
     <Screen title={t('title')} className="gap-3" onRefresh={query.refetch}>

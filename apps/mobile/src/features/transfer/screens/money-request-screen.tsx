@@ -81,9 +81,9 @@ export function MoneyRequestScreen() {
       footer={<MoneyRequestActions moneyRequest={moneyRequest} onPay={openReview} />}
     >
       <OfflineBanner query={query} className="mb-2" />
+      {isPayable && moneyRequest.isFirstTime && <Banner message={t('requests.firstTime')} className="mb-2" />}
       <RequestSummary moneyRequest={moneyRequest} />
       {isPayable && <SourceAccountRow accountId={sourceAccountId} onChange={setSourceAccountId} />}
-      {isPayable && moneyRequest.isFirstTime && <Banner message={t('requests.firstTime')} className="mt-4" />}
       <PaymentSheet payment={payment} onClose={() => setPayment(null)} />
     </Screen>
   );

@@ -9,9 +9,11 @@ import { type AmountEntry, AmountScreen } from '@/shared/payment';
 import type { Contact } from '../api/contact-queries';
 import { type MoneyRequest, useCreateMoneyRequest } from '../api/money-request-queries';
 import { ContactList } from '../components/contact-list';
+import { useMaximumLimitCheck } from '../hooks/use-limit-check';
 
 function RequestAmountStep({ contact }: { contact: Contact }) {
   const { t } = useTranslation('transfer', { keyPrefix: 'requests' });
+  const checkMaximum = useMaximumLimitCheck();
   const creation = useCreateMoneyRequest();
 
   function showSentRequest({ id }: MoneyRequest): void {
@@ -35,6 +37,7 @@ function RequestAmountStep({ contact }: { contact: Contact }) {
       }
       source="none"
       hasNote
+      validateAmount={checkMaximum}
       ignoredRestrictions={['pinLocked']}
       submitLabel={t('submit')}
       isSubmitting={creation.isPending}
