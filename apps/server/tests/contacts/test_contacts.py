@@ -7,7 +7,7 @@ from ciranda.modules.contacts.models import Contact
 from ciranda.use_cases.block_user import block_user
 from tests.support.client import build_headers
 from tests.support.database import capture_statements
-from tests.support.transfers import create_contact, list_contacts, post_p2p, post_sync
+from tests.support.transfers import create_contact, list_contacts, post_lookup, post_p2p, post_sync
 from tests.support.users import create_approved_user, create_pending_user
 
 PHONE = "+5511987654321"
@@ -152,7 +152,7 @@ def test_blocked_user_leaves_the_list(owner, friend):
     assert list_names(owner) == []
 
 
-def test_contact_of_another_user_is_not_found(client, owner, friend):
+def test_contact_of_another_user_is_not_found(owner, friend):
     contact_id = create_contact(owner, friend)
 
-    assert client.get(f"/contacts/{contact_id}", headers=build_headers(friend)).status_code == 404
+    assert post_lookup(create_approved_user(), contactId=contact_id).status_code == 404

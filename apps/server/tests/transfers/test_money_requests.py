@@ -111,6 +111,14 @@ def test_third_party_cannot_read_the_request(client, path):
     assert client.get(path, headers=build_headers(create_approved_user())).status_code == 404
 
 
+def test_amount_above_the_highest_limit_is_refused(client, requester, payer):
+    body = {"contactId": create_contact(requester, payer), "amountCents": 5_000_001}
+
+    response = client.post("/money-requests", json=body, headers=build_headers(requester))
+
+    assert response.json["code"] == "money_request_too_high"
+
+
 def test_fourth_unpaid_request_in_a_day_is_refused(post_request):
     assert [post_request().status_code for _ in range(4)] == [200, 200, 200, 429]
 

@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from flask import Blueprint
 
 from ciranda.api.authentication import get_current_user
@@ -9,7 +7,6 @@ from ciranda.modules.contacts import service, sync
 from ciranda.modules.contacts.schemas import (
     ContactPage,
     ContactQuery,
-    ContactResponse,
     ContactSyncRequest,
     ContactSyncResponse,
 )
@@ -25,13 +22,6 @@ SYNC_RATE_LIMIT = "20000 per day"
 def list_contacts(query: ContactQuery) -> ContactPage:
     """List the user's contacts by name. `search` matches a name or part of a number."""
     return ContactPage.model_validate(service.list_contacts(get_current_user().id, query.search, query.page_request))
-
-
-@blueprint.get("/contacts/<uuid:contact_id>")
-@endpoint()
-def get_contact(contact_id: UUID) -> ContactResponse:
-    """Return one contact."""
-    return ContactResponse.model_validate(service.get_contact(get_current_user().id, contact_id))
 
 
 @blueprint.get("/contacts/sync")

@@ -51,6 +51,15 @@ class MoneyRequestNotOpenError(ConflictError):
         self.code = f"money_request_{status}"
 
 
+class MoneyRequestTooHighError(CodedError):
+    code = "money_request_too_high"
+
+    def __init__(self, amount_cents: int, maximum_cents: int) -> None:
+        super().__init__(
+            f"amount_cents={amount_cents} exceeds maximum_cents={maximum_cents}", maximum_cents=maximum_cents
+        )
+
+
 class TooManyMoneyRequestsError(RateLimitError):
     code = "too_many_money_requests"
 

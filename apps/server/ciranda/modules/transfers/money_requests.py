@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.orm import selectinload
 
-from ciranda.context import get_current_time
+from ciranda.context import get_current_time, get_settings
 from ciranda.database import db, lock_rows
 from ciranda.errors import NotFoundError
 from ciranda.live_events import Topic, publish_refetch
@@ -14,7 +14,11 @@ from ciranda.modules.contacts.service import get_contact
 from ciranda.modules.notifications.models import SubjectType
 from ciranda.modules.notifications.service import notify_user
 from ciranda.modules.payments.idempotency import Outcome
-from ciranda.modules.transfers.errors import MoneyRequestNotOpenError, TooManyMoneyRequestsError
+from ciranda.modules.transfers.errors import (
+    MoneyRequestNotOpenError,
+    MoneyRequestTooHighError,
+    TooManyMoneyRequestsError,
+)
 from ciranda.modules.transfers.models import MoneyRequest, MoneyRequestStatus
 from ciranda.modules.transfers.recipients import build_user_recipient, require_payable_user
 from ciranda.modules.transfers.service import TransferTerms, post_user_transfer
@@ -31,6 +35,11 @@ MAXIMUM_UNPAID_COUNT = 3
 def create_money_request(requester: User, contact_id: UUID, amount_cents: int, note: str | None) -> MoneyRequest:
     """`requester` is locked."""
     require_approved(requester)
+    # No payer's limit could allow more.
+    maximum_cents = get_settings().transfer_maximum_limit_cents
+    if amount_cents > maximum_cents:
+        raise MoneyRequestTooHighError(amount_cents, maximum_cents)
+
     contact = get_contact(requester.id, contact_id)
     require_below_unpaid_limit(requester.id, contact.contact_user_id)
     money_request = MoneyRequest(
