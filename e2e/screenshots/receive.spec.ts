@@ -15,14 +15,14 @@ test('receive, share and keys', async ({ page, context, simulator, openApp }) =>
   await openApp(await simulator.signIn(MARINA_PHONE), '/receive');
   await waitForText(page, 'Avisamos aqui quando cair');
   await capture(page, 'receive');
-  await pressButton(page, 'Compartilhar');
-  await capture(page, 'share');
-  await page.keyboard.press('Escape');
 
   await context.setOffline(true);
   await waitForText(page, 'Sem conexão para confirmar');
   await capture(page, 'receive-offline');
   await context.setOffline(false);
+  await pressButton(page, 'Compartilhar');
+  await capture(page, 'share');
+  await page.keyboard.press('Escape');
 
   await pressButton(page, /Minhas chaves Pix/);
   await capture(page, 'keys');

@@ -55,7 +55,7 @@ function DeleteKeySheet({ pixKey, onClose }: KeySheetProps) {
     <PinSheet
       isOpen
       title={t('keys.delete')}
-      description={t('keys.deleteWarning')}
+      description={[pixKey.displayValue, t('keys.deleteWarning')].filter(Boolean).join('\n')}
       onSubmit={submitPin}
       onClose={onClose}
     />

@@ -2,25 +2,24 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Banner, Button, IconButton, LargeAmount, QrCode, Screen, showToast, Text } from '@/shared/components/ui';
+import { Banner, Button, IconButton, LargeAmount, Screen, showToast, Text } from '@/shared/components/ui';
 import { formatTime } from '@/shared/lib/dates';
 import { formatMoney } from '@/shared/lib/money';
 import { AmountKeypad } from '@/shared/payment';
 import { useCurrentUser } from '@/shared/session';
-import { SCREEN_PADDING } from '@/shared/theme';
 
 import { useCancelCharge } from '../api/charges';
 import type { ReceivedPayment } from '../api/payments';
 import type { PointOfSale } from '../hooks/use-point-of-sale';
 import type { Sale } from '../lib/sale';
 import { LiveBadge, UnconfirmableBanner } from './code-card';
+import { ExpandingQrCode } from './expanding-qr-code';
 import { PaymentConfirmation } from './payment-confirmation';
 import { TodayTotal } from './today-total';
 
 const MAX_NOTICE_COUNT = 2;
-const QR_HEIGHT_RATIO = 0.42;
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface StepProps {
@@ -97,7 +96,6 @@ export function KeypadStep({ pointOfSale }: StepProps) {
 export function CodeStep({ pointOfSale, sale, reusableCode }: StepProps & { sale: Sale; reusableCode: string }) {
   const { t } = useTranslation('receive');
   const { name } = useCurrentUser();
-  const { width, height } = useWindowDimensions();
   const { canConfirm, endSale } = pointOfSale;
   const cancelCharge = useCancelCharge();
   const { amountCents, charge } = sale;
@@ -130,9 +128,9 @@ export function CodeStep({ pointOfSale, sale, reusableCode }: StepProps & { sale
 
   return (
     <StepScreen pointOfSale={pointOfSale} footer={footer}>
-      {!canConfirm && <UnconfirmableBanner />}
+      {!canConfirm && <UnconfirmableBanner isCompact />}
       <PaymentNotices pointOfSale={pointOfSale} />
-      <View className="grow items-center justify-center gap-3">
+      <View className="grow items-center justify-center gap-2">
         <View className="items-center">
           {!charge && (
             <Text color="mutedText" className="text-center">
@@ -141,11 +139,7 @@ export function CodeStep({ pointOfSale, sale, reusableCode }: StepProps & { sale
           )}
           {amountCents > 0 && <LargeAmount cents={amountCents} size="large" />}
         </View>
-        <QrCode
-          value={charge?.brCode ?? reusableCode}
-          label={t('code.label')}
-          size={Math.round(Math.min(width - 2 * SCREEN_PADDING, height * QR_HEIGHT_RATIO))}
-        />
+        <ExpandingQrCode brCode={charge?.brCode ?? reusableCode} />
         <Text variant="heading" className="text-center">
           {name}
         </Text>
