@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { capture } from '../support/capture';
+import { API_URL } from '../support/environment';
 import { expect, pressKeypad, test } from '../support/fixtures';
 
 const PHONES = { marina: '+5511987654321', carla: '+5521987650003', rosa: '+5571987650005' };
@@ -68,6 +71,19 @@ test('a request being repaid', async ({ page, simulator, openApp }) => {
 
   await page.getByRole('button', { name: 'Meus pedidos' }).click();
   await capture(page, 'history');
+});
+
+test('a payoff', async ({ page, simulator, openApp }) => {
+  await openApp(await simulator.signIn(PHONES.carla), '/support?tab=ask');
+  await page.getByRole('button', { name: 'Quitar tudo' }).click();
+  await expect(page.getByText('Juros que você economiza')).toBeVisible();
+  await capture(page, 'payoff');
+});
+
+test('a shared link', async ({ page }) => {
+  await page.goto(`${API_URL}/s/${randomUUID()}`);
+  await expect(page.getByRole('link', { name: 'Abrir no app' })).toBeVisible();
+  await capture(page, 'link');
 });
 
 test('an empty portfolio', async ({ page, simulator, openApp }) => {

@@ -44,3 +44,8 @@ export function appendAmountDigit(cents: number, digit: string, maxCents = MAX_A
 export function removeAmountDigit(cents: number): number {
   return Math.floor(cents / 10);
 }
+
+/** "0.2682" gives "26,82%" in every language, with the same decimal separator as the amounts beside it. */
+export function formatRate(rate: string): string {
+  return new Intl.NumberFormat('pt-BR', { style: 'percent', maximumFractionDigits: 2 }).format(Number(rate));
+}

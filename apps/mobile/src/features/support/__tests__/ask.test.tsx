@@ -57,6 +57,15 @@ describe('asking for support', () => {
     expect(await screen.findByText(/por quatro pessoas ou mais, em até 15 dias/)).toBeOnTheScreen();
   });
 
+  it('lists the salary account in the terms once it is allowed', async () => {
+    await renderApp({ route: REVIEW_ROUTE });
+
+    const salarySwitch = await screen.findByRole('switch');
+    await act(async () => fireEvent(salarySwitch, 'valueChange', true));
+
+    expect(screen.getByText('Conta principal e salário')).toBeOnTheScreen();
+  });
+
   it('shows the open request after the PIN', async () => {
     await renderApp({ route: REVIEW_ROUTE });
 
@@ -97,6 +106,16 @@ describe('an open request', () => {
     await emitRefetch('support');
 
     expect(await screen.findByText(/R\$ 300 de R\$ 1\.000/)).toBeOnTheScreen();
+  });
+
+  it('stops polling after the user changes tabs', async () => {
+    await renderApp({ route: ASK_ROUTE });
+    await screen.findByText('Ninguém apoiou ainda');
+    await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Chat' })));
+
+    await advanceTime(20_000);
+
+    expect(fakeApi.getRequests('get', '/support/requests/{request_id}')).toHaveLength(1);
   });
 
   it('shares its link', async () => {

@@ -1,6 +1,15 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
-import { api, OUTCOME_POLL_INTERVAL_MS, type QueryParameters, type Schemas, usePagedQuery } from '@/shared/api';
+import {
+  api,
+  hasErrorCode,
+  OUTCOME_POLL_INTERVAL_MS,
+  type QueryParameters,
+  type Schemas,
+  useIsOnline,
+  usePagedQuery,
+} from '@/shared/api';
 
 export type SupportTerms = Schemas['SupportTermsResponse'];
 export type SupportQuote = Schemas['SupportQuoteResponse'];
@@ -44,11 +53,17 @@ export function useOwnRequests() {
   });
 }
 
+/** Polls while the request is open and on screen. One that closed without the user answers 404 and keeps its data. */
 export function useSupportRequest(requestId: string) {
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   return useQuery({
     queryKey: ['support', 'request', requestId],
     queryFn: () => api.get('/support/requests/{request_id}', { path: { request_id: requestId } }),
-    refetchInterval: ({ state }) => state.data?.request.status === 'open' && OUTCOME_POLL_INTERVAL_MS,
+    refetchInterval: ({ state: { data, error } }) => {
+      const isOpen = data?.request.status === 'open' && !hasErrorCode(error, 'support_request_unavailable');
+      return isOpen && isOnline && isFocused && OUTCOME_POLL_INTERVAL_MS;
+    },
   });
 }
 

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProgressBar, Text } from '@/shared/components/ui';
 import { formatCompactMoney } from '@/shared/lib/money';
-import { useTranslation } from 'react-i18next';
 
 interface AmountProgressProps {
   label: string;

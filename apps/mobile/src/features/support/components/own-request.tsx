@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Banner, DetailRow } from '@/shared/components/ui';
 import { useMaskedMoneyFormat } from '@/shared/lib/hide-balance';
+import { formatRate } from '@/shared/lib/money';
 
 import type { SupportRepayment, SupportRequestDetail } from '../api/queries';
-import { useRequestText } from '../hooks/use-request-text';
 import { sumInstallments } from '../lib/installments';
 import { FundingActions } from './funding-actions';
 import { InstallmentList } from './installment-list';
@@ -20,7 +20,6 @@ interface OwnRequestProps {
 /** The requester's view of a request: its progress, actions, terms and schedule. */
 export function OwnRequest({ detail, repayment }: OwnRequestProps) {
   const { t } = useTranslation('support');
-  const { formatRate } = useRequestText();
   const formatAmount = useMaskedMoneyFormat();
   const { request } = detail;
   const isOpen = request.status === 'open';

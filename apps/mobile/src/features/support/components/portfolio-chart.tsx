@@ -37,7 +37,7 @@ export function PortfolioChart({ months }: Pick<SupportPortfolio, 'months'>) {
   return (
     <Card className="gap-2">
       <Text variant="label">{period}</Text>
-      <View className="flex-row flex-wrap gap-x-6">
+      <View className="flex-row flex-wrap gap-x-6 gap-y-1">
         <LegendItem label={t('expectedReturn')} cents={expectedCents} dotClass="bg-primary" />
         <LegendItem label={t('savingsReturn')} cents={savingsCents} dotClass="bg-accent" />
       </View>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Card, LargeAmount, Text } from '@/shared/components/ui';
-import { formatCompactMoney, formatMoney } from '@/shared/lib/money';
+import { formatCompactMoney, formatMoney, formatRate } from '@/shared/lib/money';
 import { useDateFormat } from '@/shared/lib/use-date-format';
 
 import type { SupportQuote, SupportTerms } from '../api/queries';
-import { isSolidarity, useRequestText } from '../hooks/use-request-text';
+import { isSolidarity } from '../hooks/use-request-text';
 
 interface QuoteCardProps {
   quote: SupportQuote;
@@ -18,7 +18,6 @@ interface QuoteCardProps {
 
 export function QuoteCard({ quote, terms, isOutdated = false }: QuoteCardProps) {
   const { t } = useTranslation('support');
-  const { formatRate } = useRequestText();
   const { formatDate } = useDateFormat();
   const rateExplanation = t(`rateReason.${quote.rateReason}`, {
     amount: formatCompactMoney(terms.firstRequestMaximumCents),

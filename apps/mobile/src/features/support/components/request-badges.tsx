@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Badge, type Tone } from '@/shared/components/ui';
+import { formatRate } from '@/shared/lib/money';
 
 import type { SupportRequest } from '../api/queries';
-import { isSolidarity, useRequestText } from '../hooks/use-request-text';
+import { isSolidarity } from '../hooks/use-request-text';
 
 const STATUS_TONES: Record<SupportRequest['status'], Tone> = {
   open: 'warning',
@@ -21,7 +22,6 @@ export function StatusBadge({ status }: Pick<SupportRequest, 'status'>) {
 
 export function ReturnBadge({ request }: { request: SupportRequest }) {
   const { t } = useTranslation('support');
-  const { formatRate } = useRequestText();
   const label = isSolidarity(request)
     ? t('solidarity')
     : t('rateShort', { rate: formatRate(request.targetMonthlyRate) });

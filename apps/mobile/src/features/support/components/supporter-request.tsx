@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Banner, Card, DetailRow, Text } from '@/shared/components/ui';
 import { useMaskedMoneyFormat } from '@/shared/lib/hide-balance';
-import { formatCompactMoney } from '@/shared/lib/money';
+import { formatCompactMoney, formatRate } from '@/shared/lib/money';
 
 import { type SupportRequestDetail, useShareQuote } from '../api/queries';
 import { isSolidarity, useRequestText } from '../hooks/use-request-text';
@@ -28,7 +28,7 @@ function ReturnExample({ detail: { request, maximumShareCents } }: { detail: Sup
 /** A request as seen by anyone but its requester. */
 export function SupporterRequest({ detail }: { detail: SupportRequestDetail }) {
   const { t } = useTranslation('support');
-  const { formatDeadline, formatRate, formatRecord } = useRequestText();
+  const { formatDeadline, formatRecord } = useRequestText();
   const formatAmount = useMaskedMoneyFormat();
   const { request, supporterCount, ownShareCents, maximumShareCents } = detail;
   const isOpen = request.status === 'open';

@@ -8,14 +8,9 @@ export function isSolidarity({ monthlyRate }: Pick<SupportRequest, 'monthlyRate'
   return Number(monthlyRate) === 0;
 }
 
-/** Returns the formatters of a request's rate, deadline and requester. */
+/** Returns the formatters of a request's deadline and requester. */
 export function useRequestText() {
-  const { t, i18n } = useTranslation('support');
-
-  /** "0.2682" gives "26,82%". */
-  function formatRate(rate: string): string {
-    return new Intl.NumberFormat(i18n.language, { style: 'percent', maximumFractionDigits: 2 }).format(Number(rate));
-  }
+  const { t } = useTranslation('support');
 
   function formatDeadline({ expiresAt }: SupportRequest): string {
     const dayCount = countDaysBetween(Date.now(), expiresAt);
@@ -30,5 +25,5 @@ export function useRequestText() {
     return parts.filter(Boolean).join(' · ') || t('record.first');
   }
 
-  return { formatRate, formatDeadline, formatRecord };
+  return { formatDeadline, formatRecord };
 }

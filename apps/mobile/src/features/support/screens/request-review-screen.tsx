@@ -62,7 +62,10 @@ export function RequestReviewScreen() {
             <View>
               <DetailRow label={t('review.receive')} value={formatMoney(input.amountCents)} />
               <DetailRow label={t('ask.purpose')} value={purpose} />
-              <DetailRow label={t('terms.debit')} value={t('terms.mainOnly')} />
+              <DetailRow
+                label={t('terms.debit')}
+                value={t(allowsSalaryDebit ? 'terms.mainAndSalary' : 'terms.mainOnly')}
+              />
               <SwitchRow
                 title={t('review.salaryDebit')}
                 subtitle={t('review.salaryDebitHint')}
