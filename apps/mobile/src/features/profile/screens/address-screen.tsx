@@ -1,36 +1,30 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { AddressFields, addressSchema, type AddressValues, toAddressValues } from '@/shared/address';
 import { api, useApiMutation } from '@/shared/api';
-import { DiscardSheet } from '@/shared/components/discard-sheet';
 import { Banner, Button, Screen, showToast } from '@/shared/components/ui';
-import { useBackInterception } from '@/shared/lib/use-back-interception';
+import { UnsavedChangesGuard } from '@/shared/components/unsaved-changes-guard';
 import { useOfflineReason } from '@/shared/lib/use-offline-reason';
 import { setCurrentUser, useCurrentUser } from '@/shared/session';
 
 const formSchema = z.object({ address: addressSchema });
 
-const showPersonalData = () => router.dismissTo('/profile/personal-data');
-
 export function AddressScreen() {
   const { t } = useTranslation(['profile', 'common']);
   const offlineReason = useOfflineReason();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const defaultValues = { address: toAddressValues(useCurrentUser().address) };
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues });
-  useBackInterception(form.formState.isDirty, () => setIsConfirmingDiscard(true));
 
   const update = useApiMutation({
     mutationFn: (address: AddressValues, idempotencyKey) => api.patch('/me', { body: { address }, idempotencyKey }),
     onSuccess(user) {
       setCurrentUser(user);
       showToast(t('personalData.addressSaved'), { kind: 'success' });
-      showPersonalData();
+      router.dismissTo('/profile/personal-data');
     },
   });
 
@@ -49,11 +43,7 @@ export function AddressScreen() {
       <FormProvider {...form}>
         <AddressFields />
       </FormProvider>
-      <DiscardSheet
-        isOpen={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        onDiscard={showPersonalData}
-      />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty} />
     </Screen>
   );
 }
