@@ -15,6 +15,8 @@ module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/__tests__/**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  // Jest leaves one core idle by default, which on two cores is half of them.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
   moduleNameMapper: {

@@ -8,7 +8,7 @@ from markupsafe import Markup
 from ciranda.discovery import import_modules
 from dev.simulator.actions import blueprint
 
-LEADING_SECTION_NAMES = ["users", "messages", "clock", "operators", "faults"]
+LEADING_SECTION_NAMES = ["messages", "users", "clock", "operators", "faults"]
 
 section_modules = {
     module.__name__.rpartition(".")[2]: module for module in import_modules("", "dev.simulator.sections")

@@ -16,8 +16,8 @@
   columns: 380px;
   column-gap: 16px;
 }
-.simulator-sections > div {
-  padding-bottom: 16px;
+.simulator-sections .card {
+  margin-bottom: 16px;
   break-inside: avoid;
 }
 .simulator-sections > :target > .card {
