@@ -17,6 +17,8 @@ from tests.support.user_resources import create_user_with_resources
 OWNER_NAME = "Zuleica Wanderley"
 
 PUBLIC_OPERATIONS = {
+    "GET /health/live",
+    "GET /health/ready",
     "POST /auth/code",
     "POST /auth/pin",
     "POST /auth/verify",
