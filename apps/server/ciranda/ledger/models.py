@@ -13,6 +13,9 @@ from ciranda.database import Entity
 RECEIPT_CODE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 RECEIPT_CODE_LENGTH = 12
 
+# Queries repeat this literal: a prepared statement with a bound status cannot use the partial index.
+IS_PENDING = text("status = 'pending'")
+
 
 class AccountKind(StrEnum):
     MAIN = "main"
@@ -121,7 +124,7 @@ class Transaction(Entity):
     __table_args__ = (
         Index(None, "owner_id", "created_at", "id"),
         Index(None, "account_id", "created_at", "id"),
-        Index("ix_transactions_pending", "owner_id", postgresql_where=text("status = 'pending'")),
+        Index("ix_transactions_pending", "owner_id", postgresql_where=IS_PENDING),
     )
 
     transfer_id: Mapped[UUID] = mapped_column(ForeignKey("ledger_transfers.id"), index=True)

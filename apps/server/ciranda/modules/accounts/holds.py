@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from ciranda.database import db
-from ciranda.ledger.models import Transaction, TransactionStatus, TransactionType
+from ciranda.ledger.models import IS_PENDING, Transaction, TransactionType
 
 
 @dataclass(frozen=True)
@@ -19,7 +19,7 @@ class HoldTotal:
 def list_hold_totals(user_id: UUID) -> list[HoldTotal]:
     statement = (
         select(Transaction.account_id, Transaction.type, func.sum(Transaction.amount_cents))
-        .where(Transaction.owner_id == user_id, Transaction.status == TransactionStatus.PENDING)
+        .where(Transaction.owner_id == user_id, IS_PENDING)
         .group_by(Transaction.account_id, Transaction.type)
         .order_by(Transaction.type)
     )

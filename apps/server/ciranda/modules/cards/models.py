@@ -12,6 +12,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from ciranda.database import Base, Entity
 from ciranda.modules.users.models import User
 
+# Queries repeat this literal: a prepared statement with a bound zero cannot use the partial index.
+HAS_SHORTFALL = text("shortfall_cents > 0")
+
 
 class CardKind(StrEnum):
     VIRTUAL = "virtual"
@@ -82,7 +85,7 @@ class CardPurchase(Entity):
         CheckConstraint("shortfall_cents >= 0", name="nonnegative_shortfall"),
         Index(None, "card_id", "created_at", "id"),
         Index("ix_card_purchases_authorized", "created_at", postgresql_where=text("status = 'authorized'")),
-        Index("ix_card_purchases_shortfall", "card_id", postgresql_where=text("shortfall_cents > 0")),
+        Index("ix_card_purchases_shortfall", "card_id", postgresql_where=HAS_SHORTFALL),
     )
 
     card_id: Mapped[UUID] = mapped_column(ForeignKey("cards.id"))

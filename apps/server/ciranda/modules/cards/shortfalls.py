@@ -11,14 +11,14 @@ from ciranda.ledger.models import TransactionType
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.accounts.service import get_paying_account
 from ciranda.modules.cards.errors import ShortfallChangedError
-from ciranda.modules.cards.models import Card, CardPurchase
+from ciranda.modules.cards.models import HAS_SHORTFALL, Card, CardPurchase
 from ciranda.modules.cards.purchases import build_card_details
 from ciranda.modules.payments.idempotency import Outcome
 from ciranda.modules.users.models import User
 
 
 def select_shortfalls() -> Select[CardPurchase]:
-    return select(CardPurchase).join(CardPurchase.card).where(CardPurchase.shortfall_cents > 0)
+    return select(CardPurchase).join(CardPurchase.card).where(HAS_SHORTFALL)
 
 
 def find_oldest_shortfall(user_id: UUID) -> CardPurchase | None:

@@ -1,7 +1,6 @@
 """The code that identifies a receipt on the public verification page."""
 
 import re
-from textwrap import wrap
 
 from ciranda.context import get_settings
 
@@ -11,7 +10,7 @@ LOOKALIKE_DIGITS = str.maketrans("ILO", "110")
 
 
 def format_receipt_code(receipt_code: str) -> str:
-    return "-".join(wrap(receipt_code, GROUP_LENGTH))
+    return "-".join(receipt_code[index : index + GROUP_LENGTH] for index in range(0, len(receipt_code), GROUP_LENGTH))
 
 
 def normalize_receipt_code(text: str) -> str:

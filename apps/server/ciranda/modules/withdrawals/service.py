@@ -153,4 +153,4 @@ def select_codes(user_id: UUID) -> Select[WithdrawalCode]:
 
 
 def select_active_codes(user_id: UUID) -> Select[WithdrawalCode]:
-    return select_codes(user_id).where(WithdrawalCode.status == WithdrawalCodeStatus.ACTIVE)
+    return select_codes(user_id).where(IS_ACTIVE)
