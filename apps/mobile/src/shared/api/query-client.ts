@@ -1,4 +1,4 @@
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, type InfiniteData, onlineManager, type Query, QueryClient } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
@@ -31,6 +31,7 @@ declare module '@tanstack/react-query' {
 export const OUTCOME_POLL_INTERVAL_MS = 5_000;
 const STALE_TIME_MS = 10_000;
 const MAX_RETRY_COUNT = 1;
+const MAX_INACTIVE_PAGE_COUNT = 3;
 
 const isOnline = () => onlineManager.isOnline();
 
@@ -50,6 +51,22 @@ export const queryClient = new QueryClient({
     // A paused mutation would run later without the user asking for it. Variables may hold a PIN.
     mutations: { networkMode: 'always', gcTime: 0 },
   },
+});
+
+function hasPages(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+/** A refetch requests every cached page in turn, so a list that was once scrolled far would stay slow to open. */
+function dropLaterPages(query: Query): void {
+  const { data } = query.state;
+  if (!hasPages(data) || data.pages.length <= MAX_INACTIVE_PAGE_COUNT) return;
+  const pages = data.pages.slice(0, MAX_INACTIVE_PAGE_COUNT);
+  query.setState({ data: { pages, pageParams: data.pageParams.slice(0, MAX_INACTIVE_PAGE_COUNT) } });
+}
+
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type === 'observerRemoved' && query.getObserversCount() === 0) dropLaterPages(query);
 });
 
 export async function invalidateTopics(topics: readonly Topic[]): Promise<void> {

@@ -45,7 +45,10 @@ export function removeAmountDigit(cents: number): number {
   return Math.floor(cents / 10);
 }
 
+// Constructing an Intl formatter is slow on Hermes, and list rows show rates.
+const RATE_FORMAT = new Intl.NumberFormat('pt-BR', { style: 'percent', maximumFractionDigits: 2 });
+
 /** "0.2682" gives "26,82%" in every language, with the same decimal separator as the amounts beside it. */
 export function formatRate(rate: string): string {
-  return new Intl.NumberFormat('pt-BR', { style: 'percent', maximumFractionDigits: 2 }).format(Number(rate));
+  return RATE_FORMAT.format(Number(rate));
 }
