@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner, Button, DetailRow, IconCircle, LargeAmount, Sheet, Text } from '@/shared/components/ui';
-import { formatMoney } from '@/shared/lib/money';
+import { formatMoney, formatRate } from '@/shared/lib/money';
 import { useDateFormat } from '@/shared/lib/use-date-format';
 import { formatOriginalAmount } from '@/shared/transactions';
 
@@ -13,14 +13,11 @@ import { getPurchaseIcon } from '../lib/purchase-icon';
 import { getPurchaseState, PURCHASE_STATE_COLORS } from '../lib/purchase-state';
 
 function ConversionRows({ purchase }: { purchase: CardPurchase }) {
-  const { t, i18n } = useTranslation('cards');
+  const { t } = useTranslation('cards');
   const originalAmount = formatOriginalAmount(purchase);
-  if (!originalAmount) return null;
+  if (!originalAmount || purchase.iofRate === null) return null;
 
   const isSettled = purchase.status === 'settled';
-  const rate = new Intl.NumberFormat(i18n.language, { style: 'percent', maximumFractionDigits: 2 }).format(
-    Number(purchase.iofRate),
-  );
   return (
     <>
       <DetailRow label={t('purchase.originalAmount')} value={originalAmount} />
@@ -28,7 +25,10 @@ function ConversionRows({ purchase }: { purchase: CardPurchase }) {
         label={t(isSettled ? 'purchase.conversion' : 'purchase.estimatedConversion')}
         value={formatMoney(purchase.amountCents - purchase.iofCents)}
       />
-      <DetailRow label={t('purchase.iof', { rate })} value={formatMoney(purchase.iofCents)} />
+      <DetailRow
+        label={t('purchase.iof', { rate: formatRate(purchase.iofRate) })}
+        value={formatMoney(purchase.iofCents)}
+      />
       <Text variant="caption" className="mt-3">
         {t(isSettled ? 'purchase.finalRateNote' : 'purchase.estimateNote')}
       </Text>
