@@ -81,6 +81,25 @@ test("a gallery picture of the console's poster opens the review", async ({
   await expect(page.getByLabel('R$ 17,90')).toBeVisible();
 });
 
+test('a scanned Pix code continues to the Pix review', async ({ page, simulator, openApp, user }) => {
+  const { code } = await simulator.post<{ code: string }>('/pix/external-charges', { amountCents: 5_990 });
+  await openApp(user, '/pay');
+
+  await scanCode(page, code);
+
+  await expect(page).toHaveURL(/\/transfer\/pix/);
+  await expect(page.getByLabel('R$ 59,90')).toBeVisible();
+});
+
+test('a scanned boleto continues to the bill', async ({ page, simulator, openApp, user }) => {
+  const { line } = await simulator.post<{ line: string }>('/bills/issue', { amountCents: 5_000, daysUntilDue: 5 });
+  await openApp(user, '/pay');
+
+  await scanCode(page, line);
+
+  await expect(page.getByText('Escola Girassol')).toBeVisible();
+});
+
 test('an unknown code is refused', async ({ page, openApp, createApi, user }) => {
   await openApp(user, '/pay');
 

@@ -56,6 +56,17 @@ it('pays nothing by opening a link', async () => {
   expect(fakeApi.getRequests('post', '/merchants/{code}/pay')).toHaveLength(0);
 });
 
+it('shows a link only after the app is unlocked', async () => {
+  const localAuthentication = { isEnrolled: async () => true, authenticate: jest.fn().mockResolvedValue(false) };
+  await renderCheckout('?amount=17.90', { services: { localAuthentication } });
+  expect(screen.queryByText('Padaria Aurora')).toBeNull();
+
+  localAuthentication.authenticate.mockResolvedValue(true);
+  await pressButton('Desbloquear');
+
+  expect(await screen.findByText('Padaria Aurora')).toBeOnTheScreen();
+});
+
 it("sends the link's order reference", async () => {
   await renderCheckout('?amount=17.90&order=1042');
 
