@@ -8,10 +8,8 @@ import {
   runScript,
 } from '../../scripts/lib/processes';
 import { assertPortAvailable, buildApiCommand, buildWorkerCommand, runServices } from '../../scripts/lib/services';
-import { API_PORT, API_URL, LOG_FILE, PREVIEW_PORT } from './environment';
+import { API_PORT, API_URL, DATABASE_NAME, LOG_FILE, PREVIEW_PORT } from './environment';
 import { exportPreview, PREVIEW_DIRECTORY } from './preview-export';
-
-const DATABASE_NAME = `ciranda_e2e_${API_PORT}`;
 
 async function prepareServer(): Promise<Environment> {
   await writeFile(LOG_FILE, '');
