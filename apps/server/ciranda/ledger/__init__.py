@@ -2,7 +2,7 @@
 
 from ciranda.ledger.balances import compute_available_cents, verify_ledger
 from ciranda.ledger.instructions import PostedTransfer, StatementEntry, TransferInstruction
-from ciranda.ledger.locks import lock_accounts
+from ciranda.ledger.locks import lock_accounts, lock_main_accounts
 from ciranda.ledger.reversals import get_refundable_cents
 from ciranda.ledger.service import (
     complete_hold,
@@ -25,6 +25,7 @@ __all__ = [
     "create_hold",
     "get_refundable_cents",
     "lock_accounts",
+    "lock_main_accounts",
     "post_locked_transfers",
     "post_transfer",
     "post_transfers",

@@ -9,7 +9,7 @@ from sqlalchemy.orm import aliased
 
 from ciranda.database import db, lock_rows
 from ciranda.ledger.errors import TransferStatusError
-from ciranda.ledger.models import KINDS_WITHOUT_STORED_BALANCE, Account, LedgerTransfer, TransferStatus
+from ciranda.ledger.models import KINDS_WITHOUT_STORED_BALANCE, Account, AccountKind, LedgerTransfer, TransferStatus
 
 RequestedAccount = aliased(Account)
 
@@ -23,6 +23,12 @@ LOCK_ACCOUNTS = lock_rows(
     .where(*(Account.kind != kind for kind in KINDS_WITHOUT_STORED_BALANCE))
     .order_by(Account.id)
 )
+LOCK_MAIN_ACCOUNTS = lock_rows(
+    select(Account)
+    .where(Account.owner_id == any_(bindparam("owner_ids", type_=ARRAY(Uuid))))
+    .where((Account.kind == AccountKind.MAIN) | (Account.id == bindparam("other_account_id")))
+    .order_by(Account.id)
+)
 
 
 def lock_accounts(account_ids: Collection[UUID]) -> dict[UUID, Account]:
@@ -32,6 +38,12 @@ def lock_accounts(account_ids: Collection[UUID]) -> dict[UUID, Account]:
     """
     accounts = db.session.scalars(LOCK_ACCOUNTS, {"account_ids": list(account_ids)})
     return {account.id: account for account in accounts}
+
+
+def lock_main_accounts(owner_ids: Collection[UUID], other_account_id: UUID | None) -> dict[UUID, Account]:
+    """Do as `lock_accounts` on the owners' main accounts, and on `other_account_id` if one of them owns it."""
+    parameters = {"owner_ids": list(owner_ids), "other_account_id": other_account_id}
+    return {account.id: account for account in db.session.scalars(LOCK_MAIN_ACCOUNTS, parameters)}
 
 
 def lock_transfers(transfer_ids: Collection[UUID], expected_status: TransferStatus) -> Sequence[LedgerTransfer]:

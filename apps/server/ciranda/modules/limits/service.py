@@ -3,13 +3,15 @@
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import select
+
 from ciranda.context import get_current_time, get_settings
 from ciranda.database import db
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.limits.errors import IncreaseNeedsPinError, LimitTooHighError
 from ciranda.modules.limits.models import TransferLimit
 from ciranda.modules.limits.periods import LimitPeriod
-from ciranda.modules.limits.usage import get_limits
+from ciranda.modules.limits.usage import get_default_limit_cents
 from ciranda.modules.notifications.alerts import send_notification_by_mail
 from ciranda.modules.notifications.models import SubjectType
 from ciranda.modules.notifications.service import notify_user
@@ -28,7 +30,7 @@ def change_limit(user_id: UUID, period: LimitPeriod, limit_cents: int, pin: str 
         verify_pin(user_id, pin)
 
     require_approved(lock_user(user_id))
-    limit = get_limits(user_id)[period]
+    limit = get_limit(user_id, period)
     apply_due_increase(limit)
     if limit_cents <= limit.limit_cents:
         set_limit(limit, limit_cents)
@@ -37,6 +39,12 @@ def change_limit(user_id: UUID, period: LimitPeriod, limit_cents: int, pin: str 
     else:
         schedule_increase(limit, limit_cents)
     db.session.add(limit)
+
+
+def get_limit(user_id: UUID, period: LimitPeriod) -> TransferLimit:
+    """Return the user's row, or else an unsaved one with the default."""
+    limit = db.session.scalar(select(TransferLimit).filter_by(user_id=user_id, period=period))
+    return limit or TransferLimit(user_id=user_id, period=period, limit_cents=get_default_limit_cents(period))
 
 
 def lock_and_apply_increase(limit_id: UUID) -> None:

@@ -1,6 +1,6 @@
 """How much of each limit a user has used. Only `p2p_out` and `pix_out` count."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
@@ -11,20 +11,27 @@ from ciranda.database import db
 from ciranda.ledger.models import Transaction, TransactionStatus, TransactionType
 from ciranda.modules.limits.errors import LimitExceededError
 from ciranda.modules.limits.models import TransferLimit
-from ciranda.modules.limits.periods import LimitPeriod, TimeWindow, get_window
+from ciranda.modules.limits.periods import LimitPeriod, get_window
 
-SELECT_CHOSEN_LIMITS = select(TransferLimit).where(TransferLimit.user_id == bindparam("user_id"))
-# One sum for each period, in the order of LimitPeriod. A pending transfer counts until it fails.
-SELECT_USED_CENTS = select(
-    *(
-        func.coalesce(func.sum(Transaction.amount_cents).filter(Transaction.created_at >= bindparam(period)), 0)
-        for period in LimitPeriod
+# One sum for each period, labelled with it. A pending transfer counts until it fails.
+USED_CENTS = (
+    select(
+        *(
+            func.sum(Transaction.amount_cents).filter(Transaction.created_at >= bindparam(period)).label(period)
+            for period in LimitPeriod
+        )
     )
-).where(
-    Transaction.owner_id == bindparam("user_id"),
-    Transaction.created_at >= bindparam("earliest_start_time"),
-    (Transaction.type == TransactionType.P2P_OUT) | (Transaction.type == TransactionType.PIX_OUT),
-    Transaction.status != TransactionStatus.FAILED,
+    .where(
+        Transaction.owner_id == bindparam("user_id"),
+        Transaction.created_at >= bindparam("earliest_start_time"),
+        (Transaction.type == TransactionType.P2P_OUT) | (Transaction.type == TransactionType.PIX_OUT),
+        Transaction.status != TransactionStatus.FAILED,
+    )
+    .subquery()
+)
+# Repeats the sums beside each limit that the user chose, or beside None when there is none.
+SELECT_USAGE = select(USED_CENTS, TransferLimit).outerjoin_from(
+    USED_CENTS, TransferLimit, TransferLimit.user_id == bindparam("user_id")
 )
 
 
@@ -56,37 +63,35 @@ def list_limit_usages(user_id: UUID) -> list[LimitUsage]:
     windows = {period: get_window(period, current_time) for period in LimitPeriod}
     start_times = {period.value: window.start_time for period, window in windows.items()}
     parameters = {"user_id": user_id, "earliest_start_time": min(start_times.values()), **start_times}
-    used_amounts = db.session.execute(SELECT_USED_CENTS, parameters).one()
-    limits = get_limits(user_id)
-    return [
-        build_usage(limits[period], windows[period], int(used_cents), current_time)
-        for period, used_cents in zip(LimitPeriod, used_amounts, strict=True)
-    ]
+    rows = db.session.execute(SELECT_USAGE, parameters).all()
+    chosen_limits = {row.TransferLimit.period: row.TransferLimit for row in rows if row.TransferLimit}
+
+    usages = []
+    for period, window in windows.items():
+        usage = LimitUsage(
+            period=period,
+            limit_cents=get_default_limit_cents(period),
+            used_cents=int(getattr(rows[0], period) or 0),
+            is_active=window.start_time <= current_time,
+            resets_at=window.end_time,
+        )
+        usages.append(apply_chosen_limit(usage, chosen_limits[period]) if period in chosen_limits else usage)
+    return usages
 
 
-def get_limits(user_id: UUID) -> dict[LimitPeriod, TransferLimit]:
-    """Return the user's rows, and an unsaved row with the default for each period that has none."""
+def get_default_limit_cents(period: LimitPeriod) -> int:
     settings = get_settings()
-    default_amounts = {
-        LimitPeriod.DAY: settings.transfer_daily_limit_cents,
-        LimitPeriod.NIGHT: settings.transfer_night_limit_cents,
-    }
-    chosen_limits = {limit.period: limit for limit in db.session.scalars(SELECT_CHOSEN_LIMITS, {"user_id": user_id})}
-    return {
-        period: chosen_limits.get(period) or TransferLimit(user_id=user_id, period=period, limit_cents=default_cents)
-        for period, default_cents in default_amounts.items()
-    }
+    return settings.transfer_daily_limit_cents if period is LimitPeriod.DAY else settings.transfer_night_limit_cents
 
 
-def build_usage(limit: TransferLimit, window: TimeWindow, used_cents: int, current_time: datetime) -> LimitUsage:
+def apply_chosen_limit(usage: LimitUsage, limit: TransferLimit) -> LimitUsage:
     # A due increase applies even before its task has stored it.
-    increased_cents = limit.find_due_increase_cents(current_time)
-    return LimitUsage(
-        period=limit.period,
-        limit_cents=increased_cents or limit.limit_cents,
-        used_cents=used_cents,
-        is_active=window.start_time <= current_time,
-        resets_at=window.end_time,
-        pending_limit_cents=None if increased_cents else limit.pending_limit_cents,
-        pending_effective_at=None if increased_cents else limit.pending_effective_at,
+    increased_cents = limit.find_due_increase_cents(get_current_time())
+    if increased_cents is not None:
+        return replace(usage, limit_cents=increased_cents)
+    return replace(
+        usage,
+        limit_cents=limit.limit_cents,
+        pending_limit_cents=limit.pending_limit_cents,
+        pending_effective_at=limit.pending_effective_at,
     )

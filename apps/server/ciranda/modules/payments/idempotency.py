@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import bindparam, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from ciranda.database import Base, db
@@ -18,6 +18,8 @@ from ciranda.modules.users.models import User
 
 # These say nothing about the request itself, so the same key may succeed later.
 TRANSIENT_ERRORS = (PinLockedError, RateLimitError)
+
+SELECT_RECORD = select(IdempotencyRecord).filter_by(user_id=bindparam("user_id"), key=bindparam("key"))
 
 # Statements on the table rather than the model, because no request needs the record as an object.
 records = Base.metadata.tables[IdempotencyRecord.__tablename__]
@@ -62,7 +64,7 @@ class StoredRefusalError(CodedError):
 
 
 def find_record(user_id: UUID, key: str) -> IdempotencyRecord | None:
-    return db.session.get(IdempotencyRecord, (user_id, key))
+    return db.session.scalar(SELECT_RECORD, {"user_id": user_id, "key": key})
 
 
 def find_outcome(request: IdempotentRequest) -> Outcome | None:

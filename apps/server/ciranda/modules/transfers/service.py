@@ -6,9 +6,9 @@ from uuid import UUID
 from ciranda import ledger
 from ciranda.database import db
 from ciranda.formats.mobile_number import parse_mobile_number
-from ciranda.ledger.models import TransactionType
+from ciranda.ledger.models import AccountKind, TransactionType
 from ciranda.live_events import Topic, publish_refetch
-from ciranda.modules.accounts.service import get_main_account, get_paying_account
+from ciranda.modules.accounts.service import require_owned_account
 from ciranda.modules.contacts.service import add_paid_contact
 from ciranda.modules.limits.usage import require_within_limits
 from ciranda.modules.notifications.models import SubjectType
@@ -55,15 +55,17 @@ def send_to_user(sender: User, user: User, recipient: Recipient, terms: Transfer
 
 def post_user_transfer(sender: User, user: User, recipient: Recipient, terms: TransferTerms) -> ledger.PostedTransfer:
     require_within_limits(sender.id, terms.amount_cents)
-    transfer = ledger.post_transfer(
-        ledger.TransferInstruction(
-            source_account_id=get_paying_account(sender.id, terms.account_id).id,
-            destination_account_id=get_main_account(user.id).id,
-            amount_cents=terms.amount_cents,
-            debit_entry=build_user_entry(TransactionType.P2P_OUT, user, terms.note),
-            credit_entry=build_user_entry(TransactionType.P2P_IN, sender, terms.note),
-        )
+    accounts = ledger.lock_main_accounts([sender.id, user.id], terms.account_id)
+    main_ids = {account.owner_id: account.id for account in accounts.values() if account.kind is AccountKind.MAIN}
+    source_id = terms.account_id or main_ids[sender.id]
+    instruction = ledger.TransferInstruction(
+        source_account_id=require_owned_account(sender.id, source_id, accounts.get(source_id)).id,
+        destination_account_id=main_ids[user.id],
+        amount_cents=terms.amount_cents,
+        debit_entry=build_user_entry(TransactionType.P2P_OUT, user, terms.note),
+        credit_entry=build_user_entry(TransactionType.P2P_IN, sender, terms.note),
     )
+    [transfer] = ledger.post_locked_transfers([instruction], accounts)
     add_paid_contact(sender.id, user)
     mark_recipient_paid(recipient, transfer.debit_transaction_id)
     return transfer

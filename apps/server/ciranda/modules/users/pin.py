@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from ciranda.context import get_current_time
 from ciranda.database import db, lock_rows
@@ -16,6 +16,7 @@ from ciranda.modules.users.service import LOCK_USER
 MAXIMUM_PIN_ATTEMPTS = 5
 PIN_LOCK_DURATION = timedelta(minutes=30)
 
+LOCK_CREDENTIAL = lock_rows(select(PinCredential).where(PinCredential.user_id == bindparam("user_id")))
 LOCK_USER_AND_READ_PIN_LOCK = LOCK_USER.add_columns(
     select(PinCredential.locked_until).where(PinCredential.user_id == User.id).scalar_subquery()
 )
@@ -52,13 +53,15 @@ def verify_pin(user_id: UUID, pin: str) -> None:
 
     The row lock makes parallel guesses take turns, so that no more than `MAXIMUM_PIN_ATTEMPTS` are evaluated.
     """
-    credential = db.session.scalars(lock_rows(select(PinCredential).where(PinCredential.user_id == user_id))).one()
+    credential = db.session.scalars(LOCK_CREDENTIAL, {"user_id": user_id}).one()
     current_time = get_current_time()
     if credential.locked_until is not None and credential.locked_until > current_time:
         raise PinLockedError(credential.locked_until)
 
     if check_secret(pin, credential.pin_hash):
-        credential.failure_count = 0
+        # Assigning an unchanged value would still make the commit flush.
+        if credential.failure_count > 0:
+            credential.failure_count = 0
         db.session.commit()
         return
 
