@@ -699,6 +699,7 @@ def upgrade() -> None:
         sa.Column("amount_cents", sa.BigInteger(), nullable=True),
         sa.Column("description", sa.Text(), nullable=True),
         sa.Column("br_code", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
@@ -708,6 +709,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["key_id"], ["pix_keys.id"], name=op.f("fk_pix_charges_key_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pix_charges_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pix_charges")),
+        sa.UniqueConstraint("location", name=op.f("uq_pix_charges_location")),
         sa.UniqueConstraint("txid", name=op.f("uq_pix_charges_txid")),
     )
     op.create_index(
@@ -858,6 +860,18 @@ def upgrade() -> None:
         ["id"],
         unique=False,
         postgresql_where=sa.text("late_at IS NOT NULL AND paid_at IS NULL"),
+    )
+    op.create_table(
+        "pix_received_refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("return_id", sa.Text(), nullable=False),
+        sa.Column("original_transfer_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["original_transfer_id"], ["ledger_transfers.id"], name=op.f("fk_pix_received_refunds_original_transfer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pix_received_refunds")),
+        sa.UniqueConstraint("return_id", name=op.f("uq_pix_received_refunds_return_id")),
     )
     op.create_table(
         "salary_deposits",
@@ -1653,6 +1667,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_support_shares_request_id"), table_name="support_shares")
     op.drop_table("support_shares")
     op.drop_table("salary_deposits")
+    op.drop_table("pix_received_refunds")
     op.drop_index(
         "ix_installments_late",
         table_name="installments",

@@ -2,6 +2,7 @@ import pytest
 
 from ciranda.database import db
 from ciranda.modules.payments.tasks import resend_pending_payments
+from ciranda.modules.pix.charge_cancellation import cancel_charge
 from ciranda.modules.pix.keys import remove_keys
 from ciranda.partners.pix.contract import PixStatus
 from dev.fakes.base import Fault
@@ -9,7 +10,14 @@ from dev.fakes.pix.network import create_external_charge, decide_pending_orders
 from tests.support.client import build_headers
 from tests.support.concurrency import post_in_parallel
 from tests.support.pix import create_charge, create_pix_user, get_default_key
-from tests.support.transfers import BANK_ACCOUNT, EXTERNAL_KEY, build_lookup_payment, list_contacts, post_pix
+from tests.support.transfers import (
+    BANK_ACCOUNT,
+    EXTERNAL_KEY,
+    build_lookup_payment,
+    list_contacts,
+    post_lookup,
+    post_pix,
+)
 from tests.support.users import create_approved_user, get_main_account, list_notification_kinds, list_transactions
 
 
@@ -82,6 +90,28 @@ def test_charge_of_our_user_turns_paid(sender):
     post_pix(sender, 2_500, charge.br_code)
 
     assert charge.status == "paid"
+
+
+def test_charge_paid_by_a_user_is_looked_up_as_paid(sender):
+    charge = create_charge(create_pix_user(), 2_500)
+    post_pix(sender, 2_500, charge.br_code)
+
+    assert post_lookup(sender, text=charge.br_code).json["code"] == "pix_charge_paid"
+
+
+def test_cancelled_charge_without_an_amount_is_refused_at_the_lookup(sender):
+    charge = create_charge(create_pix_user())
+    cancel_charge(charge.user_id, charge.id)
+    db.session.commit()
+
+    assert post_lookup(sender, text=charge.br_code).json["code"] == "pix_charge_cancelled"
+
+
+def test_charge_of_our_user_is_paid_while_the_partner_is_down(partners, sender):
+    charge = create_charge(create_pix_user(), 2_500)
+    partners.pix.set_fault(Fault.TIMEOUT)
+
+    assert post_pix(sender, 2_500, charge.br_code).json["status"] == "completed"
 
 
 def test_key_deleted_after_the_lookup_is_not_paid(sender, post_transfer):

@@ -7,11 +7,14 @@ from ciranda.ledger.models import TransactionType
 from ciranda.modules.users.models import User
 
 
-def build_user_entry(transaction_type: TransactionType, counterparty: User, note: str | None = None) -> StatementEntry:
+def build_user_entry(
+    transaction_type: TransactionType, counterparty: User, note: str | None = None, *, external_ref: str | None = None
+) -> StatementEntry:
     return StatementEntry(
         transaction_type,
         counterparty.name,
         counterparty_tax_id=mask_tax_id(counterparty.cpf),
         counterparty_institution=INSTITUTION_NAME,
         note=note,
+        external_ref=external_ref,
     )

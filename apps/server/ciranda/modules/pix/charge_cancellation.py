@@ -3,10 +3,12 @@
 import logging
 from uuid import UUID
 
+from celery import shared_task
 from sqlalchemy import ColumnElement, and_, or_, select, update
 
+from ciranda.background import enqueue_after_commit
 from ciranda.context import get_current_time, get_partners
-from ciranda.database import db, lock_rows, run_after_commit
+from ciranda.database import db, lock_rows
 from ciranda.errors import NotFoundError
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.pix.errors import ChargeNotOpenError
@@ -24,14 +26,18 @@ def match_open_charges() -> ColumnElement[bool]:
     )
 
 
+def require_open(charge: PixCharge) -> None:
+    if charge.status is not ChargeStatus.OPEN:
+        raise ChargeNotOpenError(charge.id, charge.status)
+
+
 def cancel_charge(user_id: UUID, charge_id: UUID) -> PixCharge:
     charge = db.session.scalar(lock_rows(select(PixCharge).filter_by(id=charge_id, user_id=user_id)))
     if charge is None:
         raise NotFoundError(f"user_id={user_id} has no charge_id={charge_id}")
     if charge.status is ChargeStatus.CANCELLED:
         return charge
-    if charge.status is not ChargeStatus.OPEN:
-        raise ChargeNotOpenError(charge.id, charge.status)
+    require_open(charge)
 
     charge.cancelled_at = get_current_time()
     schedule_removal(charge)
@@ -51,10 +57,10 @@ def cancel_open_charges(user_id: UUID, *, key_id: UUID | None = None) -> None:
 
 
 def schedule_removal(charge: PixCharge) -> None:
-    """The partner hosts only charges with an amount."""
+    """The partner hosts only charges with an amount. A worker calls it, so that no confirmation waits for it."""
     if charge.amount_cents is not None:
         charge.is_removal_due = True
-        run_after_commit(lambda: remove_charge_at_partner(charge.id))
+        enqueue_after_commit(remove_charge_task, charge.id)
 
 
 def remove_charge_at_partner(charge_id: UUID) -> None:
@@ -68,3 +74,6 @@ def remove_charge_at_partner(charge_id: UUID) -> None:
         return
     charge.is_removal_due = False
     db.session.commit()
+
+
+remove_charge_task = shared_task(remove_charge_at_partner)

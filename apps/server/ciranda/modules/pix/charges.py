@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, func, select
 from ciranda.context import get_current_time, get_partners
 from ciranda.database import db
 from ciranda.errors import NotFoundError
-from ciranda.formats.br_code import build_dynamic_br_code
+from ciranda.formats.br_code import BrCode, build_dynamic_br_code, parse_br_code
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.payments.idempotency import IdempotentRequest, find_outcome
 from ciranda.modules.payments.service import create_resource_once
@@ -62,6 +62,7 @@ def prepare_charge(user: User, terms: ChargeTerms) -> PixCharge:
     partner_request = ChargeRequest(key.value, terms.amount_cents, int(CHARGE_LIFETIME.total_seconds()), description)
     location = get_partners().pix.create_charge(charge.txid, partner_request)
     charge.br_code = build_dynamic_br_code(url=location, merchant_name=user.name, merchant_city=user.address["city"])
+    charge.location = parse_br_code(charge.br_code).url
     return charge
 
 
@@ -81,6 +82,13 @@ def get_charge(user_id: UUID, charge_id: UUID) -> PixCharge:
     if charge is None or charge.user_id != user_id:
         raise NotFoundError(f"user_id={user_id} has no charge_id={charge_id}")
     return charge
+
+
+def find_charge_by_code(code: BrCode) -> PixCharge | None:
+    """Return the charge, of any user, that `code` pays."""
+    if code.url is not None:
+        return db.session.scalar(select(PixCharge).filter_by(location=code.url))
+    return db.session.scalar(select(PixCharge).filter_by(txid=code.txid).where(PixCharge.key.has(value=code.key)))
 
 
 def list_charges(user_id: UUID, status: ChargeStatus | None, page_request: PageRequest) -> Page[PixCharge]:

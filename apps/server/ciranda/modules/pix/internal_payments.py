@@ -5,15 +5,15 @@ from uuid import UUID
 
 from ciranda import ledger
 from ciranda.context import get_current_time, get_partners
-from ciranda.formats.tax_id import mask_tax_id
 from ciranda.ledger.models import TransactionType
-from ciranda.modules.pix.charge_cancellation import schedule_removal
+from ciranda.modules.payments.entries import build_user_entry
+from ciranda.modules.pix.charge_cancellation import require_open, schedule_removal
 from ciranda.modules.pix.credits import PaymentSource, credit_payment, insert_payment, lock_charge
-from ciranda.modules.pix.errors import ChargeAmountError, ChargeNotOpenError, OwnKeyError, RecipientUnavailableError
+from ciranda.modules.pix.errors import ChargeAmountError, OwnKeyError, RecipientUnavailableError
 from ciranda.modules.pix.identifiers import generate_end_to_end_id
 from ciranda.modules.pix.keys import find_key_owner
-from ciranda.modules.pix.models import ChargeStatus, PixCharge
-from ciranda.modules.pix.parties import OWN_INSTITUTION_NAME, build_party
+from ciranda.modules.pix.models import PixCharge
+from ciranda.modules.pix.parties import build_party
 from ciranda.modules.users.models import User, UserStatus
 from ciranda.partners.pix.contract import ReceivedPix
 
@@ -43,21 +43,8 @@ def pay_internal_pix(payer: User, pix: InternalPix) -> ledger.PostedTransfer:
         raise RuntimeError(f"generated end_to_end_id={end_to_end_id} already exists")
     payment.payer_user_id = payer.id
 
-    debit_entry = build_user_entry(TransactionType.PIX_OUT, recipient, end_to_end_id, pix.note)
+    debit_entry = build_user_entry(TransactionType.PIX_OUT, recipient, pix.note, external_ref=end_to_end_id)
     return credit_payment(payment, recipient.id, charge, PaymentSource(pix.source_account_id, debit_entry))
-
-
-def build_user_entry(
-    transaction_type: TransactionType, counterparty: User, external_ref: str, note: str | None = None
-) -> ledger.StatementEntry:
-    return ledger.StatementEntry(
-        transaction_type,
-        counterparty=counterparty.name,
-        counterparty_tax_id=mask_tax_id(counterparty.cpf),
-        counterparty_institution=OWN_INSTITUTION_NAME,
-        note=note,
-        external_ref=external_ref,
-    )
 
 
 def get_recipient(payer: User, key: str) -> User:
@@ -70,7 +57,6 @@ def get_recipient(payer: User, key: str) -> User:
 
 
 def require_payable(charge: PixCharge, amount_cents: int) -> None:
-    if charge.status is not ChargeStatus.OPEN:
-        raise ChargeNotOpenError(charge.id, charge.status)
+    require_open(charge)
     if charge.amount_cents is not None and amount_cents != charge.amount_cents:
         raise ChargeAmountError(amount_cents, charge.amount_cents)

@@ -62,6 +62,8 @@ class PixCharge(Entity):
     amount_cents: Mapped[int | None]
     description: Mapped[str | None]
     br_code: Mapped[str]
+    # The URL inside a dynamic code.
+    location: Mapped[str | None] = mapped_column(unique=True)
     expires_at: Mapped[datetime | None]
     paid_at: Mapped[datetime | None]
     cancelled_at: Mapped[datetime | None]
@@ -69,6 +71,8 @@ class PixCharge(Entity):
     received_cents: Mapped[int] = mapped_column(default=0)
     # True while the partner still accepts payment for a charge that was cancelled, or paid inside Ciranda.
     is_removal_due: Mapped[bool] = mapped_column(default=False)
+
+    key: Mapped[RegisteredKey] = relationship()
 
     @property
     def status(self) -> ChargeStatus:
@@ -118,6 +122,15 @@ class ReceivedPayment(Entity):
     transaction_id: Mapped[UUID | None] = mapped_column(ForeignKey("transactions.id"), unique=True)
 
     charge: Mapped[PixCharge | None] = relationship()
+
+
+class ReceivedRefund(Entity):
+    """One row for each refund that another institution made of a Pix that we sent."""
+
+    __tablename__ = "pix_received_refunds"
+
+    return_id: Mapped[str] = mapped_column(unique=True)
+    original_transfer_id: Mapped[UUID] = mapped_column(ForeignKey("ledger_transfers.id"))
 
 
 class ReconciliationCheckpoint(Base):

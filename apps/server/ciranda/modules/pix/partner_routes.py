@@ -6,9 +6,15 @@ from ciranda.api.authentication import allow_anonymous
 from ciranda.api.endpoint import endpoint
 from ciranda.api.partner_signature import require_signature
 from ciranda.modules.pix.key_synchronization import CALLBACK_PATH
+from ciranda.modules.pix.received_refunds import credit_received_refund
 from ciranda.modules.pix.receiving import confirm_announced_payment
 from ciranda.modules.pix.salary import credit_salary_deposit
-from ciranda.modules.pix.schemas import PixCallbackRequest, PixTransferOutcomeRequest, SalaryDepositRequest
+from ciranda.modules.pix.schemas import (
+    PixCallbackRequest,
+    PixTransferOutcomeRequest,
+    PixTransferRefundRequest,
+    SalaryDepositRequest,
+)
 from ciranda.modules.pix.sending import apply_transfer_outcome
 from ciranda.partners.pix.contract import Holder, PixOutcome
 
@@ -30,6 +36,12 @@ def receive_pix_callback(json: PixCallbackRequest) -> Response:
 def receive_pix_transfer_outcome(json: PixTransferOutcomeRequest) -> None:
     outcome = PixOutcome(status=json.status, end_to_end_id=json.end_to_end_id, reason=json.reason)
     apply_transfer_outcome(json.transfer_id, outcome)
+
+
+@blueprint.post("/partners/pix/transfer-refunds")
+@endpoint(authenticate=require_signature("pix"))
+def receive_pix_transfer_refund(json: PixTransferRefundRequest) -> None:
+    credit_received_refund(json.transfer_id, json.return_id, json.amount_cents)
 
 
 @blueprint.post("/partners/pix/salary-deposits")

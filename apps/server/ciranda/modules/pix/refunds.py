@@ -13,6 +13,7 @@ from ciranda.errors import NotFoundError
 from ciranda.ledger.models import LedgerTransfer, Transaction, TransactionType, TransferStatus
 from ciranda.modules.notifications.models import SubjectType
 from ciranda.modules.notifications.service import notify_user
+from ciranda.modules.payments.entries import build_user_entry
 from ciranda.modules.payments.idempotency import Outcome
 from ciranda.modules.payments.partner_payments import (
     PartnerChannel,
@@ -24,7 +25,6 @@ from ciranda.modules.payments.partner_payments import (
 from ciranda.modules.pix.credits import build_payer_entry
 from ciranda.modules.pix.errors import RefundPeriodEndedError
 from ciranda.modules.pix.identifiers import generate_end_to_end_id
-from ciranda.modules.pix.internal_payments import build_user_entry
 from ciranda.modules.pix.models import ReceivedPayment
 from ciranda.modules.pix.sending import convert_to_decision
 from ciranda.modules.users.models import User
@@ -83,19 +83,25 @@ def refund_internal_payment(
         transfer_id,
         amount_cents,
         debit_entry=build_payer_entry(TransactionType.REFUND, payment, return_id),
-        credit_entry=build_user_entry(TransactionType.REFUND, user, return_id),
+        credit_entry=build_user_entry(TransactionType.REFUND, user, external_ref=return_id),
     )
+    notify_refunded_payer(payer_id, posted_transfer, amount_cents, user.name)
+    return Outcome(transaction_id=posted_transfer.debit_transaction_id)
+
+
+def notify_refunded_payer(
+    payer_id: UUID, refund: ledger.PostedTransfer, amount_cents: int, recipient_name: str
+) -> None:
     # A payer whose account has closed gets no statement row: the money goes to the suspense account.
-    if posted_transfer.credit_transaction_id is not None:
+    if refund.credit_transaction_id is not None:
         notify_user(
             payer_id,
             "pix_refund_received",
             SubjectType.TRANSACTION,
-            posted_transfer.credit_transaction_id,
+            refund.credit_transaction_id,
             amount_cents=amount_cents,
-            recipient_name=user.name,
+            recipient_name=recipient_name,
         )
-    return Outcome(transaction_id=posted_transfer.debit_transaction_id)
 
 
 def resend_pending_refunds(payment: ReceivedPayment) -> None:

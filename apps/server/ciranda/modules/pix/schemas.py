@@ -142,6 +142,12 @@ class PixTransferOutcomeRequest(RequestModel):
     reason: PartnerText | None = None
 
 
+class PixTransferRefundRequest(RequestModel):
+    transfer_id: UUID
+    return_id: EndToEndId
+    amount_cents: AmountCents
+
+
 class Employer(RequestModel):
     name: PartnerText
     tax_id: Annotated[str, StringConstraints(pattern=r"^([0-9]{11}|[0-9A-Z]{12}[0-9]{2})$", max_length=14)]

@@ -32,11 +32,15 @@ def send_pix(transfer_id: UUID, pix: OutgoingPix) -> PartnerDecision:
 
 
 def apply_transfer_outcome(transfer_id: UUID, outcome: PixOutcome) -> None:
-    """The Pix partner decides only transfers to its own settlement account."""
+    require_outgoing_pix(transfer_id)
+    resolve_partner_payment(transfer_id, convert_to_decision(outcome))
+
+
+def require_outgoing_pix(transfer_id: UUID) -> None:
+    """The Pix partner reports only on transfers to its own settlement account."""
     transfer = db.session.get(LedgerTransfer, transfer_id)
     if transfer is None or transfer.destination_account_id != SystemAccount.PIX_SETTLEMENT.id:
         raise NotFoundError(f"no outgoing Pix has transfer_id={transfer_id}")
-    resolve_partner_payment(transfer_id, convert_to_decision(outcome))
 
 
 PIX_TRANSFER_CHANNEL = register_channel(PartnerChannel("pix_transfer", OutgoingPix, send_pix))

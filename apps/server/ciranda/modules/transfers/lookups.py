@@ -12,7 +12,10 @@ from ciranda.formats.br_code import BrCode, is_br_code, parse_br_code
 from ciranda.formats.pix_key import AmbiguousPixKeyError, PixKey, PixKeyType, parse_pix_key
 from ciranda.modules.contacts.service import get_contact
 from ciranda.modules.pix import internal_payments
+from ciranda.modules.pix.charge_cancellation import require_open
+from ciranda.modules.pix.charges import find_charge_by_code
 from ciranda.modules.pix.keys import find_key_owner
+from ciranda.modules.pix.models import PixCharge
 from ciranda.modules.pix.parties import build_party
 from ciranda.modules.transfers.errors import BankAccountNotFoundError, ChargeUnavailableError, PixKeyNotFoundError
 from ciranda.modules.transfers.models import Recipient, RecipientKind
@@ -76,9 +79,18 @@ def choose_key(text: str, key_type: PixKeyType | None) -> PixKey:
 
 
 def look_up_br_code(sender: User, code: BrCode) -> Recipient:
+    # The partner sees a charge that was paid inside Ciranda as cancelled, so only our row has the true status.
+    if charge := find_charge_by_code(code):
+        require_open(charge)
+        return apply_terms(look_up_key(sender, charge.key.value or ""), charge)
+    if code.url is None:
+        return apply_terms(look_up_key(sender, code.key or ""), code)
     # Only a dynamic code's location is trusted: its text may state another amount or txid.
-    terms = code if code.url is None else resolve_dynamic_code(code.url)
-    recipient = look_up_key(sender, terms.key or "", terms.recipient if isinstance(terms, DynamicCharge) else None)
+    hosted_charge = resolve_dynamic_code(code.url)
+    return apply_terms(look_up_key(sender, hosted_charge.key, hosted_charge.recipient), hosted_charge)
+
+
+def apply_terms(recipient: Recipient, terms: PixCharge | BrCode | DynamicCharge) -> Recipient:
     recipient.txid = terms.txid
     recipient.amount_cents = terms.amount_cents
     recipient.description = terms.description

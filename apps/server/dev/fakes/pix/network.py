@@ -104,6 +104,13 @@ def decide_pending_orders(status: PixStatus) -> int:
     return len(pending_orders)
 
 
+def refund_sent_pix(transfer_id: UUID, amount_cents: int, *, return_id: str | None = None) -> int:
+    """The recipient at another bank refunds a Pix that Ciranda sent. Return the status code."""
+    return_id = return_id or generate_end_to_end_id(get_fake_partners().pix.ispb, get_current_time(), is_return=True)
+    event = {"transferId": transfer_id, "returnId": return_id, "amountCents": amount_cents}
+    return post_as_partner("pix", "/partners/pix/transfer-refunds", event).status_code
+
+
 def create_external_charge(amount_cents: int, description: str | None = None, key: str = "loja@example.com") -> str:
     """Return the dynamic BR Code of a charge that belongs to another bank's customer."""
     url = get_fake_partners().pix.create_charge(uuid4().hex, ChargeRequest(key, amount_cents, 3_600, description))

@@ -1,3 +1,4 @@
+from http import HTTPStatus
 from typing import Any
 
 from pydantic import PositiveInt
@@ -31,6 +32,11 @@ class SalaryRequest(SimulatorRequest):
 class ExternalChargeRequest(SimulatorRequest):
     amount_cents: PositiveInt
     description: Note | None = None
+
+
+class RefundRequest(SimulatorRequest):
+    end_to_end_id: str
+    amount_cents: PositiveInt
 
 
 class DeferralRequest(SimulatorRequest):
@@ -68,6 +74,18 @@ def deposit_salary(body: SalaryRequest) -> dict[str, Any]:
 def create_external_charge(body: ExternalChargeRequest) -> dict[str, Any]:
     code = network.create_external_charge(body.amount_cents, body.description)
     return {"message": code, "code": code}
+
+
+@action("/pix/refunds")
+def refund_sent_pix(body: RefundRequest) -> dict[str, Any]:
+    orders = get_fake_partners().pix.orders.list_all()
+    order = next((order for order in orders if order.outcome.end_to_end_id == body.end_to_end_id), None)
+    if order is None:
+        raise SimulatorError(f"No outgoing Pix has end_to_end_id={body.end_to_end_id}")
+    status_code = network.refund_sent_pix(order.id, body.amount_cents)
+    if status_code != HTTPStatus.NO_CONTENT:
+        raise SimulatorError(f"The server refused the refund with status_code={status_code}")
+    return {"message": f"Refunded {format_money(body.amount_cents)}."}
 
 
 @action("/pix/deferral")

@@ -23,6 +23,10 @@
     {{ sim.field("amountCents", "Amount", "59.90", type="money") }}
     {{ sim.field("description", "Description", required=false) }}
   {% endcall %}
+  {% call sim.form("/pix/refunds", "Refund as the recipient") %}
+    {{ sim.field("endToEndId", "Pix id on the receipt") }}
+    {{ sim.field("amountCents", "Amount to refund", "10", type="money") }}
+  {% endcall %}
   {% call sim.live("pix-deferral") %}
     <dl class="details">{{ ui.detail("Transfers and refunds", "Stay pending" if is_deferred else "Settle at once") }}</dl>
   {% endcall %}
