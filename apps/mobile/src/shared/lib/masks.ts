@@ -30,6 +30,11 @@ export function formatTaxId(text: string): string {
   return isCnpj ? formatCnpj(text) : formatCpf(text);
 }
 
+/** Takes a masked CPF or a formatted CNPJ, as the server sends them. */
+export function getTaxIdLabel(taxId: string): 'CPF' | 'CNPJ' {
+  return taxId.includes('/') ? 'CNPJ' : 'CPF';
+}
+
 export function formatCep(text: string): string {
   return applyMask(extractDigits(text), '#####-###');
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { type ApiError, hasErrorCode } from '@/shared/api';
 import { Badge, Banner, DetailRow, ListRow, Text } from '@/shared/components/ui';
+import { getTaxIdLabel } from '@/shared/lib/masks';
 import { formatMoney, formatSignedMoney } from '@/shared/lib/money';
 import { useDateFormat } from '@/shared/lib/use-date-format';
 import { definePaymentRequest, PaymentScreen } from '@/shared/payment';
@@ -53,7 +54,6 @@ function BillDetails({ quote, amountCents }: { quote: BillQuote; amountCents: nu
 export function BillReviewStep({ quote, isRefreshed, onQuoteExpired }: BillReviewStepProps) {
   const { t } = useTranslation('bills');
   const { formatDate } = useDateFormat();
-  const taxIdLabel = quote.payeeTaxId?.includes('/') ? 'CNPJ' : 'CPF';
 
   function handleRefusal(error: ApiError): boolean {
     const isQuoteExpired = hasErrorCode(error, 'bill_quote_expired');
@@ -73,7 +73,7 @@ export function BillReviewStep({ quote, isRefreshed, onQuoteExpired }: BillRevie
             icon={Barcode}
             tone="primary"
             title={quote.payeeName}
-            subtitle={quote.payeeTaxId && `${taxIdLabel} ${quote.payeeTaxId}`}
+            subtitle={quote.payeeTaxId && `${getTaxIdLabel(quote.payeeTaxId)} ${quote.payeeTaxId}`}
             trailing={quote.isOverdue && <Badge label={t('review.overdue')} tone="warning" />}
           />
           {quote.amountCents === null && <Banner tone="primary" message={t('review.openAmount')} className="mt-3" />}

@@ -89,6 +89,16 @@ describe('point-of-sale mode', () => {
     expect(screen.getByRole('button', { name: /^Cobrar R\$\s7,00/ })).toBeOnTheScreen();
   });
 
+  it('does not confirm an earlier payment when the typed amount is erased', async () => {
+    await renderApp({ route });
+    await pressKeypad('7');
+    await announcePayment({ amountCents: 1_250 });
+
+    await pressButton('Apagar');
+
+    expect(screen.queryByRole('heading', PAID_HEADING)).not.toBeOnTheScreen();
+  });
+
   it('cancels the charge of an abandoned sale', async () => {
     await renderApp({ route });
     await startSale('1250');

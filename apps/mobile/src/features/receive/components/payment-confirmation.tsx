@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { BrandMark, DetailRow, Icon, LargeAmount, SectionHeader, Text } from '@/shared/components/ui';
+import { getTaxIdLabel } from '@/shared/lib/masks';
 import { useDateFormat } from '@/shared/lib/use-date-format';
 import { useTheme } from '@/shared/theme';
 
@@ -41,11 +42,17 @@ interface PaymentConfirmationProps {
   payment: ReceivedPayment;
   /** Payments that were confirmed together with `payment`. */
   otherPayments?: ReceivedPayment[];
+  hasReceiptLinks?: boolean;
   /** Replaces the payer's details. */
   children?: ReactNode;
 }
 
-export function PaymentConfirmation({ payment, otherPayments = [], children }: PaymentConfirmationProps) {
+export function PaymentConfirmation({
+  payment,
+  otherPayments = [],
+  hasReceiptLinks,
+  children,
+}: PaymentConfirmationProps) {
   const { t } = useTranslation('receive');
   const { formatDateTime } = useDateFormat();
 
@@ -71,7 +78,7 @@ export function PaymentConfirmation({ payment, otherPayments = [], children }: P
         <View>
           <SectionHeader title={t('payment.alsoReceived')} />
           {otherPayments.map((otherPayment) => (
-            <PaymentRow key={otherPayment.transactionId} payment={otherPayment} />
+            <PaymentRow key={otherPayment.transactionId} payment={otherPayment} hasReceiptLink={hasReceiptLinks} />
           ))}
         </View>
       )}
@@ -84,7 +91,7 @@ function PayerDetails({ payment }: { payment: ReceivedPayment }) {
   const { payerTaxId, payerInstitution, message } = payment;
   return (
     <View>
-      {payerTaxId ? <DetailRow label={payerTaxId.includes('/') ? 'CNPJ' : 'CPF'} value={payerTaxId} /> : null}
+      {payerTaxId ? <DetailRow label={getTaxIdLabel(payerTaxId)} value={payerTaxId} /> : null}
       {payerInstitution ? <DetailRow label={t('payment.institution')} value={payerInstitution} /> : null}
       {message ? <DetailRow label={t('payment.message')} value={message} /> : null}
     </View>

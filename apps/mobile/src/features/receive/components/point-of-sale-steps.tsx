@@ -66,7 +66,7 @@ function PaymentNotices({ pointOfSale: { otherPayments, sale } }: StepProps) {
 
 export function KeypadStep({ pointOfSale }: StepProps) {
   const { t } = useTranslation('receive');
-  const { activity, canConfirm, typedCents, setTypedCents, isStartingSale, startSale } = pointOfSale;
+  const { activity, canConfirm, typedCents, changeAmount, isStartingSale, startSale } = pointOfSale;
   const label = typedCents ? t('pointOfSale.charge', { amount: formatMoney(typedCents) }) : t('pointOfSale.showCode');
 
   return (
@@ -88,7 +88,7 @@ export function KeypadStep({ pointOfSale }: StepProps) {
         <Text variant="caption">{t('pointOfSale.amount')}</Text>
         <LargeAmount cents={typedCents} size="large" color={typedCents ? 'text' : 'mutedText'} />
       </View>
-      <AmountKeypad valueCents={typedCents} onChange={setTypedCents} />
+      <AmountKeypad valueCents={typedCents} onChange={changeAmount} />
     </StepScreen>
   );
 }
@@ -155,7 +155,8 @@ export function ConfirmationStep({ pointOfSale, payment }: StepProps & { payment
 
   return (
     <StepScreen pointOfSale={pointOfSale} footer={<Button label={t('pointOfSale.nextSale')} onPress={endSale} />}>
-      <PaymentConfirmation payment={payment} otherPayments={otherPayments}>
+      {/* A receipt would cover this screen, which would then stop announcing payments. */}
+      <PaymentConfirmation payment={payment} otherPayments={otherPayments} hasReceiptLinks={false}>
         <TodayTotal activity={activity} canConfirm={canConfirm} />
       </PaymentConfirmation>
     </StepScreen>

@@ -39,6 +39,12 @@ export function usePointOfSale() {
     createCharge.mutate({ amountCents: typedCents }, { onSettled: (charge) => showSale(typedCents, charge) });
   }
 
+  function changeAmount(cents: number): void {
+    setTypedCents(cents);
+    // With no amount typed, an earlier payment would take the whole screen as if this customer had paid.
+    if (cents === 0) setPayments([]);
+  }
+
   function endSale(): void {
     setSale(null);
     setTypedCents(0);
@@ -61,7 +67,7 @@ export function usePointOfSale() {
     isMuted,
     toggleMute: () => setIsMuted(!isMuted),
     typedCents,
-    setTypedCents,
+    changeAmount,
     isStartingSale: createCharge.isPending,
     sale,
     startSale,
