@@ -1,7 +1,9 @@
 import { capture } from '../support/capture';
 import { enterPin, expect, pressKeypad, setDevSetting, test } from '../support/fixtures';
+import type { TestUser } from '../support/simulator';
 
 const MARINA_PHONE = '+5511987654321';
+const LONG_NAME = 'Maria Aparecida da Conceição Albuquerque de Vasconcelos Neta';
 
 test('transfer to a contact', async ({ page, simulator, openApp }) => {
   await openApp(await simulator.signIn(MARINA_PHONE), '/transfer');
@@ -74,6 +76,38 @@ test('money requests', async ({ page, simulator, openApp }) => {
   await page.getByRole('button', { name: /^Carla Souza \(21\)/ }).click();
   await pressKeypad(page, '2500');
   await capture(page, 'new-request');
+});
+
+test('long names and large amounts', async ({ page, simulator, openApp, createApi }) => {
+  const user = await simulator.createUser({ balanceCents: 999_999_999 });
+  const contact = await simulator.createUser({ name: LONG_NAME });
+  const syncContact = async (owner: TestUser, { name, phone }: TestUser) => {
+    const api = createApi(owner);
+    await api.post('/contacts/sync', { syncId: owner.id, entries: [{ name, phone }], isLastBatch: true });
+    return (await api.get<{ items: { id: string }[] }>('/contacts')).items[0]?.id;
+  };
+  await syncContact(user, contact);
+  await createApi(contact).post('/money-requests', {
+    contactId: await syncContact(contact, user),
+    amountCents: 4_999_999,
+    note: 'Sua parte do aluguel da casa de praia, da gasolina, do pedágio e das compras do mercado',
+  });
+
+  await openApp(user, '/transfer');
+  await expect(page.getByText('A pagar')).toBeVisible();
+  await capture(page, 'long-name-recipients');
+
+  await page.getByText('A pagar').click();
+  await expect(page.getByText('Vale até')).toBeVisible();
+  await capture(page, 'long-name-request');
+
+  await page.goto(`/transfer/pix?code=${encodeURIComponent(contact.phone)}`);
+  await pressKeypad(page, '99999');
+  await capture(page, 'long-name-amount');
+
+  await page.getByRole('button', { name: 'Continuar' }).click();
+  await enterPin(page, '27');
+  await capture(page, 'long-name-review');
 });
 
 test('limits', async ({ page, simulator, openApp }) => {

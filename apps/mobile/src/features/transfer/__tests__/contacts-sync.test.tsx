@@ -68,6 +68,17 @@ describe('contacts sync', () => {
     expect(await screen.findByRole('button', { name: 'Sincronizar contatos' })).toBeOnTheScreen();
   });
 
+  it('cannot be turned off while the daily sync is running', async () => {
+    transfers.syncedAt = new Date(Date.now() - 25 * HOUR_MS).toISOString();
+    fakeApi.delay('post', '/contacts/sync');
+    await renderWithAddressBook('/transfer', 'granted');
+
+    await pressButton('Encontrar contatos');
+    await screen.findByText('Quem não usa fica de fora');
+
+    expect(screen.queryByRole('button', { name: 'Desativar sincronização' })).not.toBeOnTheScreen();
+  });
+
   it.each([
     { elapsedHours: 25, permission: 'granted', expectedBatchCount: 1 },
     { elapsedHours: 23, permission: 'granted', expectedBatchCount: 0 },

@@ -45,6 +45,7 @@ describe('Transfer', () => {
   it.each([
     ['a phone', '+55 11 98765-4321', /Transferir para esta chave/],
     ['an email key', 'helena+pix@example.com', /Transferir para esta chave/],
+    ['an alphanumeric CNPJ', 'AB.CDE.FGH/0001-95', /Transferir para esta chave/],
     ['a BR Code', BR_CODE, /Pagar este código Pix/],
   ])('looks up %s as it was typed', async (_name, text, buttonName) => {
     await renderApp({ route: '/transfer' });

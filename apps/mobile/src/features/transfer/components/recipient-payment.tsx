@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { hasErrorCode } from '@/shared/api';
 import { Avatar, Badge, ListRow, Text } from '@/shared/components/ui';
+import { getTaxIdLabel } from '@/shared/lib/masks';
 import { type AmountEntry, definePaymentRequest, PaymentScreen } from '@/shared/payment';
 
 import type { Recipient } from '../api/recipient-queries';
 import { useLimitCheck } from '../hooks/use-limit-check';
-import { getTaxIdLabel } from '../lib/recipient-text';
 
 interface RecipientPaymentProps {
   recipient: Recipient;

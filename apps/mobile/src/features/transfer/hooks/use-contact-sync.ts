@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsMutating, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 
@@ -9,6 +9,7 @@ import { contactSyncQuery } from '../api/contact-queries';
 import { splitIntoBatches } from '../lib/address-book';
 
 const RESYNC_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const SYNC_MUTATION_KEY = ['contacts', 'sync'];
 
 /** Uploads the address book one batch at a time, which leaves the screen free between requests. */
 export function useContactSync() {
@@ -27,7 +28,17 @@ export function useContactSync() {
     }
   }
 
-  return { ...useApiMutation({ mutationFn: uploadAddressBook, invalidates: ['contacts'] }), progress };
+  const sync = useApiMutation({
+    mutationKey: SYNC_MUTATION_KEY,
+    mutationFn: uploadAddressBook,
+    invalidates: ['contacts'],
+  });
+  return { ...sync, progress };
+}
+
+/** Includes the daily sync that another screen started. */
+export function useIsSyncingContacts(): boolean {
+  return useIsMutating({ mutationKey: SYNC_MUTATION_KEY }) > 0;
 }
 
 /** While sync is on, finds the contacts who joined since yesterday. It never asks for the permission. */

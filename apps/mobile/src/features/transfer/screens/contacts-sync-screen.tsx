@@ -15,7 +15,7 @@ import { useMoneyRestriction } from '@/shared/session';
 
 import { contactSyncQuery } from '../api/contact-queries';
 import { DisableSyncButton } from '../components/disable-sync-button';
-import { useContactSync } from '../hooks/use-contact-sync';
+import { useContactSync, useIsSyncingContacts } from '../hooks/use-contact-sync';
 
 const FACT_ICONS = { sent: Upload, discarded: EyeOff, reversible: Trash };
 const FACT_NAMES = ['sent', 'discarded', 'reversible'] as const;
@@ -46,6 +46,7 @@ export function ContactsSyncScreen() {
   const restriction = useMoneyRestriction({ ignore: ['pinLocked'] });
   const statusQuery = useQuery(contactSyncQuery);
   const sync = useContactSync();
+  const isSyncing = useIsSyncingContacts();
   const [permission, setPermission] = useState<PermissionState>('undetermined');
   const isEnabled = Boolean(statusQuery.data?.syncedAt);
 
@@ -63,14 +64,15 @@ export function ContactsSyncScreen() {
       <Button
         label={t(isEnabled ? 'sync.refresh' : 'sync.enable')}
         variant={isEnabled ? 'secondary' : 'primary'}
-        isLoading={sync.isPending}
+        isLoading={isSyncing}
         disabledReason={restriction?.message}
         onPress={() => void startSync()}
       />
       {permission === 'blocked' && (
         <Button label={t('common:actions.openSettings')} variant="text" onPress={() => void Linking.openSettings()} />
       )}
-      {isEnabled && !sync.isPending && <DisableSyncButton />}
+      {/* The next batch of a running sync would turn it back on. */}
+      {isEnabled && !isSyncing && <DisableSyncButton />}
     </>
   );
 
