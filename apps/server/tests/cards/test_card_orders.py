@@ -1,8 +1,11 @@
 import pytest
 
+from ciranda.database import db
+from ciranda.modules.cards import issuer_sync, service
+from ciranda.modules.cards.models import Card, CardStatus
 from ciranda.modules.cards.tasks import sync_pending_cards
 from dev.fakes.base import Fault
-from dev.fakes.card_issuer import send_issuer_event
+from dev.fakes.card_issuer import build_reference, send_issuer_event
 from tests.support.cards import DELIVERY_ADDRESS, create_card, create_physical_card, create_sub_account, list_cards
 from tests.support.client import build_headers
 from tests.support.users import (
@@ -177,3 +180,21 @@ def test_cancellation_reaches_the_issuer_after_an_outage(client, partners):
     sync_pending_cards.delay()
 
     assert partners.card_issuer.get_card(card.issuer_reference).is_cancelled
+
+
+def test_cancellation_that_overtakes_its_order_is_sent_again(app, partners, monkeypatch):
+    user = create_approved_user()
+    card = service.request_card(user, get_main_account(user).id, "Marina Alves")
+    card.status = CardStatus.CANCELLED
+
+    def complete_order_after_cancellation(card_id):
+        with app.app_context():
+            issuer_sync.send_order(db.session.get_one(Card, card_id))
+            db.session.commit()
+
+    with monkeypatch.context() as patch:
+        patch.setattr(partners.card_issuer, "cancel_card", complete_order_after_cancellation)
+        issuer_sync.sync_card(card.id)
+    sync_pending_cards.delay()
+
+    assert partners.card_issuer.get_card(build_reference(card.id)).is_cancelled

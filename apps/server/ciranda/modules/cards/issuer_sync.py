@@ -44,8 +44,11 @@ def sync_card_in_background(card: Card) -> None:
 
 
 def send_cancellation(card: Card) -> None:
+    previous_reference = card.issuer_reference
     get_partners().card_issuer.cancel_card(card.id)
-    card.needs_issuer_sync = False
+    lock_card(card)
+    # An order that completed during the call may have reached the issuer after this cancellation.
+    card.needs_issuer_sync = card.issuer_reference != previous_reference
 
 
 def send_order(card: Card) -> None:
