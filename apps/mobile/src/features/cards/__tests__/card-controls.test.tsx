@@ -83,6 +83,19 @@ describe('card details', () => {
     expect(queryCardNumber()).not.toBeOnTheScreen();
   });
 
+  it('discards details that arrive after the user left the screen', async () => {
+    await renderCard();
+    const releaseResponse = fakeApi.delay('post', '/cards/{card_id}/credentials');
+    await pressButton('Ver dados');
+    await enterPin();
+    await act(async () => router.navigate('/'));
+
+    await act(async () => releaseResponse());
+    await advanceTime(1_000);
+
+    expect(queryCardNumber()).not.toBeOnTheScreen();
+  });
+
   it('keeps the number out of the caches', async () => {
     await renderRevealedCard();
 
@@ -174,6 +187,7 @@ describe('options', () => {
     await renderCard();
     await pressButton('Opções do cartão');
     await pressButton('Cancelar cartão');
+    await advanceTime(1_000);
     expect(issuer.cards[0]?.status).toBe('active');
 
     await pressButton('Cancelar cartão');
@@ -187,9 +201,20 @@ describe('options', () => {
 
     await pressButton('Opções do cartão');
     await pressButton(/Gerar novo número/);
+    await advanceTime(1_000);
     await pressButton('Gerar novo número');
 
     expect(await screen.findByRole('img', { name: /9910/ })).toBeOnTheScreen();
+  });
+
+  it('does not take a double tap on a menu row as its confirmation', async () => {
+    await renderCard();
+    await pressButton('Opções do cartão');
+
+    await pressButton(/Gerar novo número/);
+    await pressButton('Gerar novo número');
+
+    expect(fakeApi.getRequests('post', '/cards/{card_id}/replacement')).toHaveLength(0);
   });
 
   it('replaces a physical card at a confirmed address', async () => {

@@ -68,6 +68,7 @@ export function CardControls({ card, onUnfreeze }: CardControlsProps) {
   const { secret, revealSecret, hideSecret } = useCardSecrets(card.id);
   const [requestedSecret, setRequestedSecret] = useState<SecretKind | null>(null);
   const tileProps = { disabledReason: useMoneyRestriction()?.message, className: 'flex-1' };
+  const orderRestriction = useMoneyRestriction({ ignore: ['pinLocked'] });
 
   async function submitPin(kind: SecretKind, pin: string): Promise<void> {
     await revealSecret(kind, pin);
@@ -105,8 +106,9 @@ export function CardControls({ card, onUnfreeze }: CardControlsProps) {
           <ActionTile
             icon={Truck}
             label={t('actions.requestPhysical')}
+            disabledReason={orderRestriction?.message}
+            className="flex-1"
             onPress={() => router.push(`/cards/new?kind=physical&accountId=${card.accountId}`)}
-            {...tileProps}
           />
         )}
       </View>

@@ -6,7 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type PaymentCard, useCardName } from '@/shared/cards';
-import { Banner, Button, type ButtonProps, ListRow, Sheet, showToast, Text } from '@/shared/components/ui';
+import {
+  Banner,
+  Button,
+  type ButtonProps,
+  DOUBLE_TAP_INTERVAL_MS,
+  ListRow,
+  Sheet,
+  showToast,
+  Text,
+} from '@/shared/components/ui';
 import { useOfflineReason } from '@/shared/lib/use-offline-reason';
 import { useMoneyRestriction } from '@/shared/session';
 
@@ -23,17 +32,24 @@ interface StepProps {
 interface ConfirmationProps extends ButtonProps {
   description: string;
   error: Error | null;
+  onPress: () => void;
   onClose: () => void;
 }
 
-function Confirmation({ description, error, onClose, ...buttonProps }: ConfirmationProps) {
+function Confirmation({ description, error, onPress, onClose, ...buttonProps }: ConfirmationProps) {
   const { t } = useTranslation('cards');
+  const [mountTime] = useState(() => Date.now());
+
+  // The button appears where the menu's row was, so a double tap on that row would confirm an irreversible action.
+  function confirmUnlessDoubleTap(): void {
+    if (Math.abs(Date.now() - mountTime) >= DOUBLE_TAP_INTERVAL_MS) onPress();
+  }
 
   return (
     <View className="gap-1">
       <Text color="mutedText">{description}</Text>
       {error && <Banner tone="danger" message={error.message} className="mt-2" />}
-      <Button className="mt-3" {...buttonProps} />
+      <Button className="mt-3" onPress={confirmUnlessDoubleTap} {...buttonProps} />
       <Button label={t('options.keep')} variant="text" onPress={onClose} />
     </View>
   );

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -18,6 +18,7 @@ export interface RevealedSecret {
  * after `SECRET_VISIBILITY_SECONDS` or when the user leaves the screen or the app.
  */
 export function useCardSecrets(cardId: string) {
+  const navigation = useNavigation();
   const [secret, setSecret] = useState<RevealedSecret | null>(null);
   const hideSecret = useCallback(() => setSecret(null), []);
 
@@ -40,7 +41,8 @@ export function useCardSecrets(cardId: string) {
     const value = await (kind === 'credentials'
       ? api.post('/cards/{card_id}/credentials', options)
       : api.post('/cards/{card_id}/chip-pin', options));
-    setSecret({ value, hideAt: Date.now() + SECRET_VISIBILITY_SECONDS * 1000 });
+    const hasUserLeft = !navigation.isFocused() || AppState.currentState === 'background';
+    if (!hasUserLeft) setSecret({ value, hideAt: Date.now() + SECRET_VISIBILITY_SECONDS * 1000 });
   }
 
   return { secret, revealSecret, hideSecret };

@@ -6,7 +6,7 @@ import { playHaptic } from '@/shared/lib/haptics';
 
 import { showToast } from './toast';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
+export const DOUBLE_TAP_INTERVAL_MS = 350;
 
 export interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
   onPress?: () => void;
