@@ -5,17 +5,8 @@ import { View } from 'react-native';
 
 import type { Account } from '@/shared/accounts';
 import { AddressFields, toAddressValues } from '@/shared/address';
-import { abbreviateHolderName, MAX_HOLDER_NAME_LENGTH, openCard, type PaymentCard, useCards } from '@/shared/cards';
-import {
-  Banner,
-  Button,
-  FormTextField,
-  Screen,
-  SectionHeader,
-  SegmentedControl,
-  showToast,
-  Text,
-} from '@/shared/components/ui';
+import { HolderNameField, openCard, type PaymentCard, suggestHolderName, useCards } from '@/shared/cards';
+import { Banner, Button, Screen, SectionHeader, SegmentedControl, showToast, Text } from '@/shared/components/ui';
 import { UnsavedChangesGuard } from '@/shared/components/unsaved-changes-guard';
 import { playHaptic } from '@/shared/lib/haptics';
 import { SourceAccountRow } from '@/shared/payment';
@@ -40,29 +31,20 @@ export function CardOrderForm({ accounts, initialAccount, initialKind }: CardOrd
   const restriction = useMoneyRestriction({ ignore: ['pinLocked'] });
   const createCard = useCreateCard();
 
-  // A family account is named after the dependant who uses its card.
-  const suggestHolderName = ({ kind, name }: Account) => abbreviateHolderName(kind === 'family' ? name : user.name);
   const form = useForm<CardOrderValues>({
     resolver: zodResolver(cardOrderSchema),
     defaultValues: {
       kind: initialKind,
       accountId: initialAccount.id,
-      holderName: suggestHolderName(initialAccount),
+      holderName: suggestHolderName(initialAccount, user.name),
       address: toAddressValues(user.address),
     },
   });
   const [kind, accountId, holderName] = useWatch({ control: form.control, name: ['kind', 'accountId', 'holderName'] });
-  const findAccount = (selectedId: string) => accounts.find(({ id }) => id === selectedId) ?? initialAccount;
-  const account = findAccount(accountId);
+  const account = accounts.find(({ id }) => id === accountId) ?? initialAccount;
   const isSubmitting = createCard.isPending || createCard.isSuccess;
   const hasPhysicalCard = cards?.some((card) => card.kind === 'physical' && card.accountId === accountId);
   const conflict = kind === 'physical' && hasPhysicalCard && !isSubmitting ? t('order.physicalExists') : null;
-
-  function selectAccount(selectedId: string): void {
-    form.setValue('accountId', selectedId);
-    if (holderName === suggestHolderName(account))
-      form.setValue('holderName', suggestHolderName(findAccount(selectedId)));
-  }
 
   function showCard(card: PaymentCard): void {
     playHaptic('success');
@@ -103,18 +85,11 @@ export function CardOrderForm({ accounts, initialAccount, initialKind }: CardOrd
           title={t('order.account')}
           accounts={accounts}
           accountId={accountId}
-          onChange={selectAccount}
+          onChange={(selectedId) => form.setValue('accountId', selectedId)}
         />
       </View>
       {conflict && <Banner message={conflict} />}
-      <FormTextField
-        control={form.control}
-        name="holderName"
-        label={t(account.kind === 'family' ? 'cardNames:dependantName' : 'cardNames:holderName')}
-        maxLength={MAX_HOLDER_NAME_LENGTH}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <HolderNameField control={form.control} name="holderName" account={account} />
       {kind === 'physical' && (
         <View>
           <SectionHeader title={t('order.address')} />

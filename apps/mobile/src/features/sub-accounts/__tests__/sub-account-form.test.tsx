@@ -29,8 +29,40 @@ it("creates a family sub-account with a card in the dependant's name", async () 
   expect(issuer.cards).toMatchObject([{ accountId: bank.accounts[1]?.id }]);
 });
 
+describe('name on the linked card', () => {
+  async function renderFormWithCard() {
+    await renderApp({ route: '/accounts/new' });
+    fireEvent(screen.getByRole('switch', { name: 'Criar cartão virtual' }), 'valueChange', true);
+  }
+
+  async function submitFamilyAccount() {
+    fireEvent.press(screen.getByRole('radio', { name: 'Família' }));
+    fillField('Nome', 'Lucas');
+    await pressButton('Criar subconta');
+    await screen.findByRole('heading', { name: 'Lucas' });
+  }
+
+  it("becomes the dependant's when the kind is chosen after the card", async () => {
+    await renderFormWithCard();
+
+    await submitFamilyAccount();
+
+    expect(issuer.cards).toMatchObject([{ holderName: 'Lucas' }]);
+  });
+
+  it('stays as the user typed it', async () => {
+    await renderFormWithCard();
+    fillField('Nome no cartão', 'Lucas P Alves');
+
+    await submitFamilyAccount();
+
+    expect(issuer.cards).toMatchObject([{ holderName: 'Lucas P Alves' }]);
+  });
+});
+
 it.each([
   ['Nome', ' ', 'Dê um nome para a subconta.'],
+  ['Valor da meta (opcional)', '10.000.000', 'A meta pode ser de até R$ 9.999.999,99.'],
   ['Até quando (opcional)', '31/02/2060', 'Digite uma data válida, como 25/12/2030.'],
   ['Até quando (opcional)', '01/01/2020', 'Essa data já passou.'],
   ['Até quando (opcional)', '01/01/2060', 'Informe quanto quer juntar até essa data.'],
@@ -67,20 +99,30 @@ describe('editing', () => {
     const account = buildAccount({ kind: 'goal', name: 'Viagem', goalCents: 100_000, goalDate: '2020-01-01' });
     const app = await renderApp({ route: `/accounts/${account.id}`, accounts: [buildMainAccount(), account] });
     await pressButton('Editar subconta');
-    fillField('Nome', 'Férias');
     return app;
   }
 
   it('renames a sub-account whose goal date has passed', async () => {
     await openEditor();
 
+    fillField('Nome', 'Férias');
     await pressButton('Salvar');
 
     expect(await screen.findByRole('heading', { name: 'Férias' })).toBeOnTheScreen();
   });
 
+  it('asks before discarding a change of kind', async () => {
+    await openEditor();
+    fireEvent.press(screen.getByRole('radio', { name: 'Pessoal' }));
+
+    await pressButton('Voltar');
+
+    expect(screen.getByRole('button', { name: 'Descartar' })).toBeOnTheScreen();
+  });
+
   it('asks before discarding changes', async () => {
     const app = await openEditor();
+    fillField('Nome', 'Férias');
 
     await pressButton('Voltar');
     expect(app.getPathname()).toMatch(/edit$/);

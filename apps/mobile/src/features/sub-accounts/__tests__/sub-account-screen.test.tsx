@@ -150,12 +150,22 @@ describe('deletion', () => {
   });
 
   it('explains that reserved funds prevent it', async () => {
-    await renderTrip({ heldCents: 5_000 });
+    await renderTrip({ balanceCents: 5_000, heldCents: 5_000 });
 
     await pressButton('Excluir');
 
     expect(screen.getByText(/Há R\$\s50,00 reservados/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Excluir subconta' })).toBeDisabled();
+  });
+
+  it('offers to move the part of the balance that is not reserved', async () => {
+    await renderTrip({ heldCents: 5_000 });
+
+    await pressButton('Excluir');
+    await pressButton(/Mover R\$\s150,00 para a conta principal/);
+
+    expect(await screen.findByRole('button', { name: 'Excluir subconta' })).toBeDisabled();
+    expect(listBalances()).toEqual([105_000, 5_000]);
   });
 
   it('names the cards that it cancels', async () => {

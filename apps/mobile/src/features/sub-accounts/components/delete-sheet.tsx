@@ -12,17 +12,28 @@ import { MovementError } from './movement-error';
 
 type Step = Omit<ComponentProps<typeof ConfirmationSheet>, 'isOpen' | 'onClose'>;
 
-function useEmptyingStep({ id, name, availableCents: amountCents }: Account): Step {
+function useEmptyingStep({ id, name, heldCents, availableCents: amountCents }: Account): Step {
   const { t } = useTranslation('subAccounts');
   const mainAccount = useMainAccount();
   const restriction = useMoneyRestriction();
   const move = useMoveMoney();
   const isAwaitingBalance = move.isSuccess && move.variables.amountCents === amountCents;
+  const amount = formatMoney(amountCents);
+  const texts =
+    heldCents > 0
+      ? {
+          title: t('delete.heldTitle'),
+          description: t('delete.heldDescription', { amount: formatMoney(heldCents) }),
+          confirmLabel: t('delete.moveAvailable', { amount }),
+        }
+      : {
+          title: t('delete.notEmptyTitle'),
+          description: t('delete.notEmptyDescription', { account: name, amount }),
+          confirmLabel: t('delete.moveAll'),
+        };
 
   return {
-    title: t('delete.notEmptyTitle'),
-    description: t('delete.notEmptyDescription', { account: name, amount: formatMoney(amountCents) }),
-    confirmLabel: t('delete.moveAll'),
+    ...texts,
     isLoading: move.isPending || isAwaitingBalance,
     disabledReason: restriction?.message,
     onConfirm: () =>
@@ -73,7 +84,6 @@ function useDeletionStep(account: Account, onClose: () => void): Step {
 export function DeleteSheet({ account, onClose }: { account: Account; onClose: () => void }) {
   const emptyingStep = useEmptyingStep(account);
   const deletionStep = useDeletionStep(account, onClose);
-  const canBeEmptied = account.balanceCents > 0 && account.heldCents === 0;
 
-  return <ConfirmationSheet isOpen onClose={onClose} {...(canBeEmptied ? emptyingStep : deletionStep)} />;
+  return <ConfirmationSheet isOpen onClose={onClose} {...(account.availableCents > 0 ? emptyingStep : deletionStep)} />;
 }

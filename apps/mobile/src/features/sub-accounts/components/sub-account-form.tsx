@@ -4,10 +4,10 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, hasErrorCode } from '@/shared/api';
-import { abbreviateHolderName, MAX_HOLDER_NAME_LENGTH } from '@/shared/cards';
+import { HolderNameField } from '@/shared/cards';
 import { Banner, Button, FormTextField, Screen, SwitchRow } from '@/shared/components/ui';
 import { UnsavedChangesGuard } from '@/shared/components/unsaved-changes-guard';
-import { useCurrentUser, useMoneyRestriction } from '@/shared/session';
+import { useMoneyRestriction } from '@/shared/session';
 
 import {
   buildSubAccountSchema,
@@ -20,13 +20,12 @@ import { GoalFields } from './goal-fields';
 import { KindSelector } from './kind-selector';
 
 function LinkedCardFields({ form }: { form: UseFormReturn<SubAccountValues> }) {
-  const { t } = useTranslation(['subAccounts', 'cardNames']);
-  const user = useCurrentUser();
+  const { t } = useTranslation('subAccounts');
   const [kind, name, hasCard] = useWatch({ control: form.control, name: ['kind', 'name', 'hasCard'] });
 
   function setHasCard(value: boolean): void {
     form.setValue('hasCard', value);
-    form.setValue('holderName', abbreviateHolderName(kind === 'family' ? name : user.name));
+    form.setValue('holderName', '');
   }
 
   return (
@@ -39,16 +38,7 @@ function LinkedCardFields({ form }: { form: UseFormReturn<SubAccountValues> }) {
         value={hasCard}
         onChange={setHasCard}
       />
-      {hasCard && (
-        <FormTextField
-          control={form.control}
-          name="holderName"
-          label={t(kind === 'family' ? 'cardNames:dependantName' : 'cardNames:holderName')}
-          maxLength={MAX_HOLDER_NAME_LENGTH}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-      )}
+      {hasCard && <HolderNameField control={form.control} name="holderName" account={{ kind, name }} />}
     </>
   );
 }
@@ -94,7 +84,7 @@ export function SubAccountForm({ title, submitLabel, account, onSubmit }: SubAcc
 
   return (
     <Screen title={title} className="gap-4" footer={footer}>
-      <KindSelector value={kind} onChange={(value) => form.setValue('kind', value)} />
+      <KindSelector value={kind} onChange={(value) => form.setValue('kind', value, { shouldDirty: true })} />
       <FormTextField
         control={form.control}
         name="name"

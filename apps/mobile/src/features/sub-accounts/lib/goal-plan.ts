@@ -1,4 +1,4 @@
-import { toBrasiliaTime, toCalendarDate } from '@/shared/lib/dates';
+import { getToday, toBrasiliaTime } from '@/shared/lib/dates';
 
 export type GoalPlan =
   | { kind: 'reached' }
@@ -18,7 +18,7 @@ function countWholeMonths(startDate: string, endDate: string): number {
 }
 
 /** `today` is a calendar date. The monthly amount is rounded up, so that saving it reaches the goal. */
-export function planGoal({ balanceCents, goalCents, goalDate }: Goal, today = toCalendarDate(Date.now())): GoalPlan {
+export function planGoal({ balanceCents, goalCents, goalDate }: Goal, today = getToday()): GoalPlan {
   const remainingCents = goalCents - balanceCents;
   if (remainingCents <= 0) return { kind: 'reached' };
   if (goalDate === null) return { kind: 'undated', remainingCents };

@@ -4,11 +4,13 @@ import type { Account } from '@/shared/accounts';
 import type { Schemas } from '@/shared/api';
 import { holderNameSchema } from '@/shared/cards';
 import { i18n } from '@/shared/i18n';
-import { formatNumericDate, parseNumericDate, toCalendarDate } from '@/shared/lib/dates';
+import { formatNumericDate, getToday, parseNumericDate } from '@/shared/lib/dates';
+import { formatMoney } from '@/shared/lib/money';
 
 export const SUB_ACCOUNT_KINDS = ['goal', 'personal', 'family'] as const;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_SUB_ACCOUNT_COUNT = 10;
+const MAX_GOAL_CENTS = 999_999_999;
 
 export type SubAccount = Account & { kind: (typeof SUB_ACCOUNT_KINDS)[number] };
 
@@ -22,7 +24,9 @@ const fieldsSchema = z.object({
     .string()
     .trim()
     .min(1, { error: () => i18n.t('subAccounts:form.errors.name') }),
-  goalCents: z.number(),
+  goalCents: z.number().max(MAX_GOAL_CENTS, {
+    error: () => i18n.t('subAccounts:form.errors.goalTooLarge', { maximum: formatMoney(MAX_GOAL_CENTS) }),
+  }),
   /** As typed: "dd/mm/yyyy", or empty. */
   goalDate: z.string(),
   hasCard: z.boolean(),
@@ -35,7 +39,7 @@ function findGoalDateError(text: string, savedDate: string | null): string | nul
   if (text === '') return null;
   const date = parseNumericDate(text);
   if (date === null) return i18n.t('subAccounts:form.errors.invalidDate');
-  const isPast = date < toCalendarDate(Date.now()) && date !== savedDate;
+  const isPast = date < getToday() && date !== savedDate;
   return isPast ? i18n.t('subAccounts:form.errors.pastDate') : null;
 }
 

@@ -24,7 +24,7 @@ function useCounterpart({ account, direction }: MovementFormProps) {
     // Only an employer credits a salary account.
     ({ id, kind }) => id !== account.id && (direction === 'deposit' || kind !== 'salary'),
   );
-  const counterpart = options.find(({ id, kind }) => (selectedId ? id === selectedId : kind === 'main'));
+  const counterpart = options.find(({ id }) => id === selectedId) ?? options.find(({ kind }) => kind === 'main');
   return { options, counterpart, selectCounterpart: setSelectedId };
 }
 
