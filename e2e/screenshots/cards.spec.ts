@@ -37,6 +37,8 @@ test('card options', async ({ page, simulator, openApp }) => {
   await openApp(await simulator.signIn(MARINA_PHONE), '/cards');
   await pressButton(page, 'Opções do cartão');
   await capture(page, 'options');
+  await pressButton(page, 'Cancelar cartão');
+  await capture(page, 'cancel');
 
   await page.goto('/cards/by-account');
   await expect(page.getByText('Lucas Alves')).toBeVisible();
@@ -94,6 +96,50 @@ test('sub-accounts', async ({ page, simulator, openApp }) => {
   await page.getByLabel('Valor da meta').fill('4.200');
   await page.getByRole('checkbox', { name: '1 ano' }).click();
   await capture(page, 'new-sub-account');
+});
+
+test('family sub-account with a reserved purchase', async ({ page, simulator, openApp, createApi }) => {
+  const user = await simulator.createUser({ balanceCents: 50_000 });
+  await openApp(user, '/accounts/new');
+  await page.getByRole('switch', { name: 'Criar cartão virtual' }).click();
+  await page.getByRole('radio', { name: 'Família' }).click();
+  await page.getByLabel('Nome', { exact: true }).fill('Lucas Alves');
+  await capture(page, 'new-family');
+
+  await pressButton(page, 'Criar subconta');
+  await pressButton(page, 'Guardar');
+  await pressKeypad(page, '20000');
+  await capture(page, 'deposit');
+  await pressButton(page, 'Guardar');
+  await expect(page.getByText('Lucas Alves · Ativo')).toBeVisible();
+  const { items } = await createApi(user).get<{ items: [{ id: string }] }>('/cards');
+  await simulator.post('/cards/purchases', { cardId: items[0].id, amountCents: 5_000 });
+  await pressButton(page, 'Excluir');
+  await expect(page.getByText('Ainda não dá para excluir')).toBeVisible();
+  await capture(page, 'delete-held');
+});
+
+test('active physical card', async ({ page, simulator, openApp, createApi }) => {
+  const user = await simulator.createUser();
+  const api = createApi(user);
+  const { address: deliveryAddress } = await api.get<{ address: object }>('/me');
+  const order = { accountId: user.mainAccountId, kind: 'physical', holderName: 'Marina Alves', deliveryAddress };
+  const { id: cardId } = await api.post<{ id: string }>('/cards', order);
+  const { last4 } = await simulator.post<{ last4: string }>('/cards/shipments', { cardId });
+  await api.post(`/cards/${cardId}/activation`, { last4, pin: user.pin });
+
+  await openApp(user, '/cards');
+  await pressButton(page, 'Senha do chip');
+  await enterPin(page, user.pin);
+  await expect(page.getByText('Senha para digitar na maquininha')).toBeVisible();
+  await capture(page, 'chip-pin');
+
+  await page.reload();
+  await pressButton(page, 'Opções do cartão');
+  await capture(page, 'physical-options');
+  await pressButton(page, /Pedir segunda via/);
+  await expect(page.getByText('Endereço de entrega')).toBeAttached();
+  await capture(page, 'replacement');
 });
 
 test('reached goal with a long name and a large amount', async ({ page, simulator, openApp, createApi }) => {
