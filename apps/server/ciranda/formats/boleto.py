@@ -1,6 +1,7 @@
 """Boleto barcodes (44 digits) and their printed lines (47 digits for banks, 48 for utilities)."""
 
 import re
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import StrEnum
@@ -16,6 +17,8 @@ UTILITY_LINE_LENGTH = 48
 # Store-card statements print only "000" as the last field of a bank line.
 SHORT_BANK_LINE_LENGTH = 36
 UTILITY_BLOCK_LENGTH = 11
+BANK_GROUP_LENGTHS = (5, 5, 5, 6, 5, 6, 1, 14)
+UTILITY_GROUP_LENGTHS = (UTILITY_BLOCK_LENGTH, 1) * 4
 
 UTILITY_PREFIX = "8"
 MODULO_10_VALUE_IDENTIFIERS = "67"
@@ -60,6 +63,21 @@ def parse_boleto(text: str, reference_date: date) -> Boleto:
     amount_cents = 0 if barcode.startswith(ISPB_BANK_PREFIX) else int(barcode[9:19])
     due_date = _calculate_due_date(int(barcode[5:9]), reference_date)
     return Boleto(BoletoKind.BANK, barcode, amount_cents or None, due_date)
+
+
+def find_boleto_line(text: str) -> str | None:
+    """Return the first line with valid check digits in `text`, which can be a whole shared message.
+
+    Barcodes are not searched for: the 44-digit key of an invoice passes their one check digit by chance.
+    """
+    for group_lengths in (BANK_GROUP_LENGTHS, UTILITY_GROUP_LENGTHS):
+        groups_pattern = "[ .-]*".join(f"[0-9]{{{length}}}" for length in group_lengths)
+        for line in re.findall(rf"\b{groups_pattern}\b", normalize_text(text)):
+            digits = _extract_digits(line)
+            with suppress(BoletoError):
+                _validate_check_digits(digits, _convert_to_barcode(digits))
+                return digits
+    return None
 
 
 def format_boleto_line(barcode: str) -> str:

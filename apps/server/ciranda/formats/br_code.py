@@ -54,6 +54,19 @@ def is_br_code(text: str) -> bool:
     return _clean_payload(text).startswith(BR_CODE_PREFIX)
 
 
+def find_br_code(text: str) -> str | None:
+    """Return the first BR Code with a valid CRC in `text`, which can be a whole shared message."""
+    cleaned_text = _clean_payload(text)
+    for prefix_match in re.finditer(BR_CODE_PREFIX, cleaned_text):
+        candidate = cleaned_text[prefix_match.start() :][:MAX_CODE_LENGTH]
+        for header_match in re.finditer(CRC_HEADER, candidate):
+            crc_index = header_match.end()
+            payload = candidate[: crc_index + 4]
+            if calculate_crc(payload[:crc_index]) == payload[crc_index:].upper():
+                return payload
+    return None
+
+
 def parse_br_code(text: str) -> BrCode:
     payload = _clean_payload(text)
     _check_envelope(payload)

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from ciranda.context import get_current_date, get_settings
 from ciranda.errors import CodedError
-from ciranda.formats.boleto import format_boleto_line, parse_boleto
-from ciranda.formats.br_code import is_br_code, parse_br_code
+from ciranda.formats.boleto import find_boleto_line, format_boleto_line, parse_boleto
+from ciranda.formats.br_code import find_br_code, is_br_code, parse_br_code
 from ciranda.formats.merchant_code import MerchantLink, find_merchant_link, has_merchant_code_shape
 from ciranda.formats.pix_key import AmbiguousPixKeyError, InvalidPixKeyError, parse_pix_key
 from ciranda.formats.text import normalize_text
@@ -48,6 +48,11 @@ class ForeignLinkError(CodedError):
 
 
 def resolve_payment_code(user_id: UUID, text: str) -> MerchantTarget | PixTarget | BoletoTarget:
+    """`text` is a code, or a whole message that contains one."""
+    return resolve_code_by_shape(user_id, find_br_code(text) or find_boleto_line(text) or text)
+
+
+def resolve_code_by_shape(user_id: UUID, text: str) -> MerchantTarget | PixTarget | BoletoTarget:
     """The shape of `text` selects one parser, so that a refusal names that format's cause."""
     if is_br_code(text):
         parse_br_code(text)

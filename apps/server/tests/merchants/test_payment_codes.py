@@ -53,6 +53,38 @@ def test_barcode_or_line_resolves_to_boleto(client, text):
 
 
 @pytest.mark.parametrize(
+    "message",
+    [
+        pytest.param(f"Segue o boleto de R$ 50,00:\n{BOLETO_LINE}\nVence em 25/01/2027", id="own row"),
+        pytest.param(f"Parcela 2 - {BOLETO_LINE} 25/01", id="between other numbers"),
+        pytest.param(f"Linha {BOLETO_LINE} ou https://banco.example/boleto", id="beside a URL"),
+    ],
+)
+def test_boleto_line_is_found_in_message(client, message):
+    assert resolve_code(client, message).json["target"] == {"kind": "boleto", "line": BOLETO_LINE}
+
+
+def test_utility_line_is_found_below_invoice_key(client):
+    utility_line = "83600000001-5 32440138123-5 45678901234-5 56789012345-6"
+
+    response = resolve_code(client, f"NF-e {'3527 ' * 11}\nConta de luz: {utility_line}")
+
+    assert response.json["target"] == {"kind": "boleto", "line": utility_line}
+
+
+@pytest.mark.parametrize(
+    "message",
+    [
+        pytest.param(f"Pix copia e cola:\n{BR_CODE}", id="text before"),
+        pytest.param(f"{BR_CODE}\nObrigada!", id="text after"),
+        pytest.param(f"Pedido 0002016304ABCD: {BR_CODE}", id="after a number that looks like one"),
+    ],
+)
+def test_br_code_is_found_in_message(client, message):
+    assert resolve_code(client, message).json["target"] == {"kind": "pix", "code": BR_CODE}
+
+
+@pytest.mark.parametrize(
     ("text", "expected_code"),
     [
         pytest.param("A1R0R9", "merchant_not_found", id="unknown merchant"),
@@ -60,6 +92,7 @@ def test_barcode_or_line_resolves_to_boleto(client, text):
         pytest.param("ciranda://m/A1R0R9?amount=1&amount=2", "merchant_link_repeated_parameter", id="two amounts"),
         pytest.param(BR_CODE.replace("Recife", "Olinda"), "br_code_crc_mismatch", id="altered BR Code"),
         pytest.param(BARCODE[:-1] + "2", "boleto_invalid_check_digit", id="wrong boleto digit"),
+        pytest.param(f"{BOLETO_LINE}9", "boleto_invalid_length", id="extra boleto digit"),
         pytest.param(BARCODE[:-3], "boleto_invalid_length", id="partly read barcode"),
         pytest.param("https://other.example/m/A1R0R9", "payment_code_foreign_link", id="another site"),
         pytest.param("WIFI:S:Casa;T:WPA;;", "payment_code_unrecognized", id="Wi-Fi QR code"),
