@@ -12,6 +12,6 @@ export function createFakeCamera(): Camera {
     getPermission: jest.fn().mockResolvedValue('granted'),
     requestPermission: jest.fn().mockResolvedValue('granted'),
     ScannerView,
-    scanImage: jest.fn().mockResolvedValue(null),
+    scanImage: jest.fn().mockResolvedValue([]),
   };
 }

@@ -26,14 +26,15 @@ function ScannerView({ isTorchOn, onScan }: ScannerViewProps) {
   );
 }
 
-async function scanImage(uri: string): Promise<string | null> {
+async function scanImage(uri: string): Promise<string[]> {
   const image = await createImageBitmap(await (await fetch(uri)).blob());
   const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
-  if (!context) return null;
+  if (!context) return [];
 
   context.drawImage(image, 0, 0);
   const { data, width, height } = context.getImageData(0, 0, image.width, image.height);
-  return decodeQrCode(data, width, height)?.data ?? null;
+  const qrCode = decodeQrCode(data, width, height);
+  return qrCode ? [qrCode.data] : [];
 }
 
 const getPermission = async () => (readDevSetting('cameraPermission') === 'denied' ? 'blocked' : 'granted');

@@ -59,8 +59,8 @@ export interface Camera {
   requestPermission(): Promise<PermissionState>;
   /** The back camera's live picture, which fills its parent. */
   ScannerView: ComponentType<ScannerViewProps>;
-  /** Returns the text of the first code in the image, or null when it has none. */
-  scanImage(uri: string): Promise<string | null>;
+  /** Returns the text of every code in the image. */
+  scanImage(uri: string): Promise<string[]>;
 }
 
 export interface SharedFile {

@@ -37,7 +37,7 @@ export const camera: Camera = {
   requestPermission: async () => toPermissionState(await ExpoCamera.requestCameraPermissionsAsync()),
   ScannerView,
   async scanImage(uri) {
-    const [barcode] = await scanFromURLAsync(uri, BARCODE_TYPES);
-    return barcode?.data ?? null;
+    const barcodes = await scanFromURLAsync(uri, BARCODE_TYPES);
+    return barcodes.map(({ data }) => data);
   },
 };

@@ -1,6 +1,6 @@
 import { buildMerchantPayment, directory, MERCHANT_CODE, MERCHANT_LINK } from '@test/fake-api/handlers/merchants';
 import { createFakeCamera } from '@test/fake-camera';
-import { advanceTime, buildPendingUser, fakeApi, pressButton, renderApp } from '@test/index';
+import { advanceTime, buildPendingUser, fakeApi, pressButton, Refusal, renderApp } from '@test/index';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
@@ -133,11 +133,30 @@ describe('scanning', () => {
 describe('other ways to pay', () => {
   it('resolves the code in a gallery image', async () => {
     const app = await renderScanner();
-    jest.mocked(app.services.camera.scanImage).mockResolvedValue(MERCHANT_LINK);
+    jest.mocked(app.services.camera.scanImage).mockResolvedValue([MERCHANT_LINK]);
 
     await pressButton('Galeria');
 
     expect(await screen.findByText('Padaria Aurora')).toBeOnTheScreen();
+  });
+
+  it("skips an image's code that is not a payment", async () => {
+    const app = await renderScanner();
+    jest.mocked(app.services.camera.scanImage).mockResolvedValue(['https://invoices.example/1042', MERCHANT_LINK]);
+    fakeApi.failNext('post', RESOLVE_ROUTE, new Refusal(422, 'payment_code_foreign_link', 'Não abrimos links.'));
+
+    await pressButton('Galeria');
+
+    expect(await screen.findByText('Padaria Aurora')).toBeOnTheScreen();
+  });
+
+  it("shows the refusal of an image's first payment code", async () => {
+    const app = await renderScanner();
+    jest.mocked(app.services.camera.scanImage).mockResolvedValue(['ZZZ-999', MERCHANT_LINK]);
+
+    await pressButton('Galeria');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(UNKNOWN_CODE_MESSAGE);
   });
 
   it('says when an image has no code', async () => {

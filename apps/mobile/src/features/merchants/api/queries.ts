@@ -1,8 +1,10 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
-import { api, queryClient, useApiMutation, usePagedQuery } from '@/shared/api';
+import { api, hasErrorCode, queryClient, useApiMutation, usePagedQuery } from '@/shared/api';
 
-import type { MerchantCategory, MerchantLinkParams } from './types';
+import type { MerchantCategory, MerchantLinkParams, PaymentTarget } from './types';
+
+const NON_PAYMENT_ERROR_CODES = ['payment_code_foreign_link', 'payment_code_unrecognized', 'boleto_invalid_length'];
 
 function buildMerchantQuery(code: string) {
   return queryOptions({
@@ -54,7 +56,13 @@ export function useSetFavorite(code: string) {
   });
 }
 
-export async function resolvePaymentCode(text: string) {
-  const { target } = await api.post('/payment-codes/resolve', { body: { text } });
-  return target;
+/** Resolves the first text that is a payment code. A bill's picture also has others, such as its invoice's QR code. */
+export async function resolvePaymentCode([text = '', ...otherTexts]: string[]): Promise<PaymentTarget> {
+  try {
+    const { target } = await api.post('/payment-codes/resolve', { body: { text } });
+    return target;
+  } catch (error) {
+    if (otherTexts.length > 0 && hasErrorCode(error, ...NON_PAYMENT_ERROR_CODES)) return resolvePaymentCode(otherTexts);
+    throw error;
+  }
 }

@@ -61,13 +61,13 @@ export function usePaymentCode({ onResolved }: { onResolved: () => void }) {
     setRefusal(cause);
   }
 
-  async function submitText(text: string): Promise<void> {
+  async function submitTexts(texts: string[]): Promise<void> {
     if (isLocked.current) return;
     isLocked.current = true;
     setRefusal(null);
     setIsResolving(true);
     try {
-      const target = await resolvePaymentCode(text);
+      const target = await resolvePaymentCode(texts);
       if (!isFocused.current) return;
       playHaptic('success');
       onResolved();
@@ -81,6 +81,8 @@ export function usePaymentCode({ onResolved }: { onResolved: () => void }) {
       setIsResolving(false);
     }
   }
+
+  const submitText = (text: string) => submitTexts([text]);
 
   function submitFrame(text: string): void {
     const isRepeat = text === lastScan.current.text && Date.now() - lastScan.current.time < REPEATED_SCAN_DELAY_MS;
@@ -98,8 +100,8 @@ export function usePaymentCode({ onResolved }: { onResolved: () => void }) {
     try {
       const result = await imagePicker.pickFromGallery();
       if (result.status !== 'picked') return;
-      const text = await camera.scanImage(result.image.uri);
-      return text ? submitText(text) : refuseCode({ message: t('scanner.noCodeInImage') });
+      const texts = await camera.scanImage(result.image.uri);
+      return texts.length > 0 ? submitTexts(texts) : refuseCode({ message: t('scanner.noCodeInImage') });
     } catch {
       refuseCode({ message: t('scanner.unreadableImage') });
     }
