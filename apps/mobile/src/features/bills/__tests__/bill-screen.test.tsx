@@ -56,6 +56,15 @@ describe('entering the line', () => {
     expect(await screen.findByText('Escola Girassol')).toBeOnTheScreen();
   });
 
+  it('looks up the line at the end of a pasted email', async () => {
+    jest.mocked(getStringAsync).mockResolvedValue(`${'Prezada cliente, segue sua fatura. '.repeat(30)}${BILL_LINE}`);
+    await renderApp({ route: '/bills' });
+
+    await pressButton('Colar');
+
+    expect(await screen.findByText('Escola Girassol')).toBeOnTheScreen();
+  });
+
   it('shows "invalid code" and no amount for a wrong check digit', async () => {
     await renderApp({ route: '/bills' });
 

@@ -9,6 +9,9 @@ it.each([
   ['a partly typed line', '03399123475', '03399.12347 5'],
   ['a line wrapped over rows', BANK_LINE.replaceAll(' ', '\r\n'), BANK_LINE],
   ['a line inside a message', `Boleto de R$ 187,45 para 25/01/2027\n${BANK_LINE}\n2 dias`, BANK_LINE],
+  ["a line below an invoice's 44-digit key", `NF-e ${'3527 '.repeat(11)}\nBoleto: ${BANK_LINE}`, BANK_LINE],
+  ['a bank line after an amount', `Valor R$ 187,45 ${BANK_LINE}`, BANK_LINE],
+  ['a utility line after a number', `Parcela 2 - ${UTILITY_LINE} 25/01`, UTILITY_LINE],
   ['a line with an extra digit', `${BANK_LINE}99`, `${BANK_LINE}99`],
   ['text without digits', 'boleto', ''],
 ])('groups %s as printed', (_, text, expectedLine) => {

@@ -11,7 +11,8 @@ import { useMoneyRestriction } from '@/shared/session';
 
 import { countLineDigits, extractBoletoLine } from '../lib/boleto-line';
 
-const MAX_TEXT_LENGTH = 500;
+/** Fits a pasted email, in which the line can follow several paragraphs. */
+const MAX_TEXT_LENGTH = 5_000;
 
 interface BillLineStepProps {
   line: string;

@@ -76,7 +76,11 @@ export function BillReviewStep({ quote, isRefreshed, onQuoteExpired }: BillRevie
             subtitle={quote.payeeTaxId && `${getTaxIdLabel(quote.payeeTaxId)} ${quote.payeeTaxId}`}
             trailing={quote.isOverdue && <Badge label={t('review.overdue')} tone="warning" />}
           />
-          {quote.amountCents === null && <Banner tone="primary" message={t('review.openAmount')} className="mt-3" />}
+          {quote.amountCents === null && (
+            <Text variant="caption" color="primary" className="mt-2 text-center">
+              {t('review.openAmount')}
+            </Text>
+          )}
         </>
       }
       buildPayment={({ amountCents, sourceAccountId }) => ({
