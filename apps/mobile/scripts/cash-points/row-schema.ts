@@ -11,6 +11,7 @@ const MAX_ID_LENGTH = 64;
 const MAX_TEXT_LENGTH = 140;
 const STATE_CODES = Object.keys(STATE_TIME_ZONES) as StateCode[];
 const OPENING_HOURS_PATTERN = /^([01]?\d|2[0-3]):([0-5]\d) ?[-–] ?(?:([01]?\d|2[0-3]):([0-5]\d)|24:00)$/;
+const END_OF_DAY_TIMES = ['23:59', '00:00'];
 
 /** Turns "Opening Hours" and "fuel-station" into "opening_hours" and "fuel_station". */
 export function convertToSnakeCase(text: string): string {
@@ -23,7 +24,7 @@ function createTextSchema(maxLength: number) {
 
 function parseOpeningHours(text: string): Pick<CashPoint, 'opensAt' | 'closesAt'> {
   const [opensAt = '', closesAt = ''] = text.split(/[-–]/).map((time) => time.trim().padStart(5, '0'));
-  return { opensAt, closesAt: closesAt === '00:00' ? '24:00' : closesAt };
+  return { opensAt, closesAt: END_OF_DAY_TIMES.includes(closesAt) ? '24:00' : closesAt };
 }
 
 const degreesSchema = z

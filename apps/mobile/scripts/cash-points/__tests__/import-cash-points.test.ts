@@ -54,6 +54,12 @@ describe('parseCashPoints', () => {
     expect(errors).toEqual([`row 2: ${expectedCause}`]);
   });
 
+  it.each(['00:00-24:00', '00:00-23:59', '00:00-00:00'])('reads %s as open 24 hours', (openingHours) => {
+    const { cashPoints } = parseCashPoints(`${HEADER}\n${ROW.replace('08:00-22:00', openingHours)}`);
+
+    expect(cashPoints).toMatchObject([{ opensAt: '00:00', closesAt: '24:00' }]);
+  });
+
   it('reports a duplicate id with row numbers that count empty rows', () => {
     expect(parseCashPoints(`${HEADER}\n${ROW}\n\n${ROW}`).errors).toEqual(['row 4: id="A1" repeats row 2']);
   });
