@@ -27,6 +27,19 @@ test('withdrawal code', async ({ page, simulator, openApp, advanceClock }) => {
   await capture(page, 'expired');
 });
 
+test('withdrawal code offline', async ({ page, context, simulator, openApp }) => {
+  const user = await simulator.createUser({ balanceCents: 284_760 });
+  await openApp(user, '/withdraw');
+  await page.getByRole('checkbox', { name: /^R\$\s40$/ }).click();
+  await page.getByRole('button', { name: 'Gerar código' }).click();
+  await enterPin(page, user.pin);
+  await expect(page.getByText('Seu código para sacar')).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(page.getByRole('button', { name: 'Cancelar código' })).toBeDisabled();
+  await capture(page, 'code-offline');
+});
+
 test('history', async ({ page, simulator, openApp }) => {
   await openApp(await simulator.signIn(MARINA_PHONE), '/withdraw/history');
   await expect(page.getByText('Estornado')).toBeVisible();

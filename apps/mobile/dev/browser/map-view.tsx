@@ -7,13 +7,14 @@ import {
 } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useReducer, useRef, useState } from 'react';
 
-import { findPressTarget, toCoordinates, toLngLat } from '@/services/map/map-geometry';
+import { findPressTarget, toCoordinates, toFeatureCollection, toLngLat } from '@/services/map/map-geometry';
 import {
   CLUSTER_OPTIONS,
   type MapCamera,
   type MapMarker,
   type MapViewProps,
   POINT_SOURCE_ID,
+  USER_SOURCE_ID,
   ZOOM_LIMITS,
 } from '@/services/map/map-service';
 
@@ -26,14 +27,23 @@ function MarkerOverlay({ map, marker }: { map: MapLibreMap; marker: MapMarker })
   useEffect(() => map.on('move', rerender).unsubscribe, [map]);
 
   const { x, y } = map.project(toLngLat(marker.coordinates));
-  const transform = `translate(-50%, ${marker.anchor === 'bottom' ? '-100%' : '-50%'})`;
+  const transform = 'translate(-50%, -100%)';
   return (
     <div style={{ position: 'absolute', left: x, top: y, transform, pointerEvents: 'none' }}>{marker.element}</div>
   );
 }
 
 /** Draws the app's own style and tiles with maplibre-gl. `aria-busy` tells the screenshots when it has finished. */
-export function BrowserMapView({ ref, mapStyle, pointsGeoJson, pointLayers, markers, ...props }: MapViewProps) {
+export function BrowserMapView({
+  ref,
+  mapStyle,
+  pointsGeoJson,
+  pointLayers,
+  userLocation,
+  userLayers,
+  marker,
+  ...props
+}: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap>();
   const [isBusy, setIsBusy] = useState(true);
@@ -85,15 +95,19 @@ export function BrowserMapView({ ref, mapStyle, pointsGeoJson, pointLayers, mark
     // maplibre-gl bundles the types of an older release of the style specification.
     map?.setStyle({
       ...mapStyle,
-      sources: { ...mapStyle.sources, [POINT_SOURCE_ID]: { type: 'geojson', data: points, ...CLUSTER_OPTIONS } },
-      layers: [...mapStyle.layers, ...pointLayers],
+      sources: {
+        ...mapStyle.sources,
+        [USER_SOURCE_ID]: { type: 'geojson', data: toFeatureCollection(userLocation) },
+        [POINT_SOURCE_ID]: { type: 'geojson', data: points, ...CLUSTER_OPTIONS },
+      },
+      layers: [...mapStyle.layers, ...pointLayers, ...userLayers],
     } as StyleSpecification);
-  }, [map, mapStyle, points, pointLayers]);
+  }, [map, mapStyle, points, pointLayers, userLocation, userLayers]);
 
   return (
     <div style={FILL_PARENT} data-testid="map" aria-busy={isBusy}>
       <div ref={containerRef} style={FILL_PARENT} />
-      {map && markers.map((marker) => <MarkerOverlay key={marker.id} map={map} marker={marker} />)}
+      {map && marker && <MarkerOverlay map={map} marker={marker} />}
     </div>
   );
 }

@@ -11,8 +11,20 @@ import {
 import { useImperativeHandle, useRef, useState } from 'react';
 import type { NativeSyntheticEvent } from 'react-native';
 
-import { findPressTarget, toCoordinates, toLngLat } from '../map/map-geometry';
-import { CLUSTER_OPTIONS, type MapCamera, type MapViewProps, POINT_SOURCE_ID, ZOOM_LIMITS } from '../map/map-service';
+import { findPressTarget, toCoordinates, toFeatureCollection, toLngLat } from '../map/map-geometry';
+import {
+  CLUSTER_OPTIONS,
+  type MapCamera,
+  type MapViewProps,
+  POINT_SOURCE_ID,
+  USER_SOURCE_ID,
+  ZOOM_LIMITS,
+} from '../map/map-service';
+
+/** A press on a source or a marker bubbles to the map, which would report it as a background press. */
+function stopPropagation(event: NativeSyntheticEvent<unknown>): void {
+  event.stopPropagation();
+}
 
 export function NativeMapView({
   ref,
@@ -21,7 +33,9 @@ export function NativeMapView({
   cameraAnimationMs,
   pointsGeoJson,
   pointLayers,
-  markers,
+  userLocation,
+  userLayers,
+  marker,
   onCameraChange,
   onPointPress,
   onBackgroundPress,
@@ -37,8 +51,7 @@ export function NativeMapView({
   useImperativeHandle(ref, () => ({ moveCamera }));
 
   async function handleSourcePress(event: NativeSyntheticEvent<PressEventWithFeatures>) {
-    // The press would otherwise bubble to the map, which reports it as a background press.
-    event.stopPropagation();
+    stopPropagation(event);
     const target = findPressTarget(event.nativeEvent.features, toCoordinates(event.nativeEvent.lngLat));
     if (target?.type === 'point') onPointPress(target.pointId);
     if (target?.type === 'cluster' && sourceRef.current) {
@@ -72,11 +85,22 @@ export function NativeMapView({
           <Layer key={layer.id} {...layer} />
         ))}
       </GeoJSONSource>
-      {markers.map(({ id, coordinates, anchor, element }) => (
-        <Marker key={id} id={id} lngLat={toLngLat(coordinates)} anchor={anchor}>
-          {element}
+      <GeoJSONSource id={USER_SOURCE_ID} data={toFeatureCollection(userLocation)}>
+        {userLayers.map((layer) => (
+          <Layer key={layer.id} {...layer} />
+        ))}
+      </GeoJSONSource>
+      {marker && (
+        <Marker
+          key={marker.id}
+          id={marker.id}
+          lngLat={toLngLat(marker.coordinates)}
+          anchor="bottom"
+          onPress={stopPropagation}
+        >
+          {marker.element}
         </Marker>
-      ))}
+      )}
     </MapLibreMap>
   );
 }

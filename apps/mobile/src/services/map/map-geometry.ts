@@ -1,4 +1,4 @@
-import type { Feature } from 'geojson';
+import type { Feature, FeatureCollection } from 'geojson';
 
 import type { Coordinates } from '../location';
 
@@ -13,6 +13,13 @@ export function toLngLat({ longitude, latitude }: Coordinates): LngLat {
 
 export function toCoordinates([longitude = 0, latitude = 0]: number[]): Coordinates {
   return { latitude, longitude };
+}
+
+export function toFeatureCollection(coordinates: Coordinates | null): FeatureCollection {
+  const features: Feature[] = coordinates
+    ? [{ type: 'Feature', geometry: { type: 'Point', coordinates: toLngLat(coordinates) }, properties: {} }]
+    : [];
+  return { type: 'FeatureCollection', features };
 }
 
 /** A touch's hit box can hold several features; the target is the one nearest to `pressCoordinates`. */

@@ -1,10 +1,12 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 
 import { GLYPH_ASSETS } from '@/services/map/map-assets';
+import { toFeatureCollection } from '@/services/map/map-geometry';
 
 import { buildBaseMapStyle } from '../map/base-map-style';
 import { buildCashPointLayers, buildPointsGeoJson } from '../map/cash-point-layers';
 import { getMapColors } from '../map/map-theme';
+import { buildUserLayers } from '../map/user-layers';
 import { buildCashPoint } from './cash-point-factory';
 
 const ASSET_URLS = { tilesUrl: 'pmtiles://file:///brazil.pmtiles', glyphsUrl: 'file:///{fontstack}-{range}.pbf' };
@@ -13,10 +15,11 @@ function buildCompleteStyle(scheme) {
   const colors = getMapColors(scheme);
   const style = buildBaseMapStyle(colors, ASSET_URLS);
   const points = { type: 'geojson', cluster: true, data: JSON.parse(buildPointsGeoJson([buildCashPoint()])) };
+  const user = { type: 'geojson', data: toFeatureCollection({ latitude: -22.9, longitude: -43.2 }) };
   return {
     ...style,
-    sources: { ...style.sources, points },
-    layers: [...style.layers, ...buildCashPointLayers(colors)],
+    sources: { ...style.sources, points, user },
+    layers: [...style.layers, ...buildUserLayers(colors), ...buildCashPointLayers(colors)],
   };
 }
 

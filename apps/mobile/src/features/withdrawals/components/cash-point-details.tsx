@@ -60,9 +60,10 @@ function ActivityRow({ cashPointId }: { cashPointId: string }) {
   const { formatRelativeDay } = useDateFormat();
   const { data: activity } = useCashPointActivity(cashPointId);
   if (!activity) return null;
+  if (!activity.lastWithdrawalDate) return <FactRow icon={BadgeCheck} title={t('point.noWithdrawal')} />;
 
-  const day = activity.lastWithdrawalDate && formatRelativeDay(activity.lastWithdrawalDate).toLowerCase();
-  return <FactRow icon={BadgeCheck} title={day ? t('point.lastWithdrawal', { day }) : t('point.noWithdrawal')} />;
+  const day = <Text variant="label">{formatRelativeDay(activity.lastWithdrawalDate)}</Text>;
+  return <FactRow icon={BadgeCheck} title={t('point.lastWithdrawal')} trailing={day} />;
 }
 
 export function CashPointHeading({ cashPoint, distanceMeters, isDistanceFromUser, onClose }: CashPointHeadingProps) {

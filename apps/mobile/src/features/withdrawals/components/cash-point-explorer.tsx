@@ -18,9 +18,9 @@ import { CashPointDetails, CashPointHeading } from './cash-point-details';
 import { CashPointList, CashPointListTitle } from './cash-point-list';
 import { CashPointMap } from './cash-point-map';
 import { MapControls } from './map-controls';
-import { buildMarkers } from './map-markers';
 import { MapSheet, useMapSheetHeights } from './map-sheet';
 import { MapToolbar, StatusBarScrim } from './map-toolbar';
+import { buildSelectedMarker } from './selected-marker';
 
 const NEAREST_POINT_COUNT = 30;
 /** Below this zoom the map's centre is not a place that the user chose. */
@@ -85,7 +85,8 @@ export function CashPointExplorer({ cashPoints, initialPoint }: { cashPoints: Ca
           ref={mapRef}
           cashPoints={filteredPoints}
           initialCamera={camera}
-          markers={buildMarkers(userLocation, selection?.cashPoint ?? null)}
+          userLocation={userLocation}
+          marker={selection && buildSelectedMarker(selection.cashPoint)}
           onCameraChange={handleCameraChange}
           onPointPress={(pointId) => showPoint(filteredPoints.find(({ id }) => id === pointId))}
           onBackgroundPress={clearSelection}

@@ -11,12 +11,13 @@ import { useMapAssets } from '../api/map-queries';
 import { buildBaseMapStyle } from '../map/base-map-style';
 import { buildCashPointLayers, buildPointsGeoJson } from '../map/cash-point-layers';
 import { getMapColors } from '../map/map-theme';
+import { buildUserLayers } from '../map/user-layers';
 
 const CAMERA_ANIMATION_MS = 500;
 
 interface CashPointMapProps extends Omit<
   MapViewProps,
-  'mapStyle' | 'pointsGeoJson' | 'pointLayers' | 'cameraAnimationMs'
+  'mapStyle' | 'pointsGeoJson' | 'pointLayers' | 'userLayers' | 'cameraAnimationMs'
 > {
   cashPoints: CashPoint[];
 }
@@ -30,6 +31,7 @@ export function CashPointMap({ cashPoints, ...viewProps }: CashPointMapProps) {
 
   const mapStyle = useMemo(() => assetUrls && buildBaseMapStyle(getMapColors(scheme), assetUrls), [scheme, assetUrls]);
   const pointLayers = useMemo(() => buildCashPointLayers(getMapColors(scheme)), [scheme]);
+  const userLayers = useMemo(() => buildUserLayers(getMapColors(scheme)), [scheme]);
   const pointsGeoJson = useMemo(() => buildPointsGeoJson(cashPoints), [cashPoints]);
 
   if (!mapStyle) return <QueryFallback query={assetsQuery} skeleton={null} />;
@@ -37,6 +39,7 @@ export function CashPointMap({ cashPoints, ...viewProps }: CashPointMapProps) {
     <MapView
       mapStyle={mapStyle}
       pointLayers={pointLayers}
+      userLayers={userLayers}
       pointsGeoJson={pointsGeoJson}
       cameraAnimationMs={isMotionReduced ? 0 : CAMERA_ANIMATION_MS}
       {...viewProps}

@@ -12,7 +12,7 @@ jest.mock('@maplibre/maplibre-react-native', () => {
     (name, handle = {}) =>
     ({ ref, ...props }) => {
       react.useImperativeHandle(ref, () => handle);
-      return react['createElement'](name, { testID: name, ...props });
+      return react['createElement'](name, { testID: name === 'GeoJSONSource' ? `source-${props.id}` : name, ...props });
     };
   return {
     Map: stub('Map'),
@@ -45,7 +45,7 @@ const POINT_LAYERS = [
   { id: 'counts', type: 'symbol', source: 'points' },
 ];
 
-function renderMapView() {
+function renderMapView(props = {}) {
   const handlers = { onCameraChange: jest.fn(), onPointPress: jest.fn(), onBackgroundPress: jest.fn() };
   render(
     <map.MapView
@@ -54,8 +54,11 @@ function renderMapView() {
       cameraAnimationMs={400}
       pointsGeoJson={POINTS_GEOJSON}
       pointLayers={POINT_LAYERS}
-      markers={[]}
+      userLocation={null}
+      userLayers={[]}
+      marker={null}
       {...handlers}
+      {...props}
     />,
   );
   return handlers;
@@ -67,7 +70,7 @@ function buildFeature(coordinates, properties) {
 
 async function pressSource(lngLat, features) {
   const event = { nativeEvent: { lngLat, features }, stopPropagation: jest.fn() };
-  await act(() => screen.getByTestId('GeoJSONSource').props.onPress(event));
+  await act(() => screen.getByTestId('source-points').props.onPress(event));
   return event;
 }
 
@@ -105,7 +108,7 @@ describe('MapView', () => {
   it('passes the points as one clustered source with its layers', () => {
     renderMapView();
 
-    expect(screen.getByTestId('GeoJSONSource').props).toMatchObject({
+    expect(screen.getByTestId('source-points').props).toMatchObject({
       id: 'points',
       data: POINTS_GEOJSON,
       cluster: true,
@@ -132,6 +135,23 @@ describe('MapView', () => {
     );
 
     expect(onPointPress).toHaveBeenCalledWith('near');
+    expect(event.stopPropagation).toHaveBeenCalled();
+  });
+
+  it("draws the user's location as a source that takes no presses", () => {
+    renderMapView({ userLocation: { latitude: -22.9, longitude: -43.2 } });
+
+    const { data, onPress } = screen.getByTestId('source-user').props;
+    expect(data.features[0].geometry.coordinates).toEqual([-43.2, -22.9]);
+    expect(onPress).toBeUndefined();
+  });
+
+  it('keeps a press on the marker from reaching the map', () => {
+    renderMapView({ marker: { id: 'A1', coordinates: { latitude: -22.9, longitude: -43.2 }, element: <></> } });
+    const event = { stopPropagation: jest.fn() };
+
+    screen.getByTestId('Marker').props.onPress(event);
+
     expect(event.stopPropagation).toHaveBeenCalled();
   });
 

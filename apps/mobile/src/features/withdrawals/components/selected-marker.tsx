@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { CashPoint } from '@/services/cash-points/cash-point';
-import type { Coordinates } from '@/services/location';
 import type { MapMarker } from '@/services/map/map-service';
 import { Icon } from '@/shared/components/ui';
 import { useTheme } from '@/shared/theme';
@@ -27,21 +26,6 @@ function SelectedPin({ cashPoint }: { cashPoint: CashPoint }) {
   );
 }
 
-function UserDot() {
-  return (
-    <View className="h-10 w-10 items-center justify-center">
-      <View className="absolute inset-0 rounded-full bg-accent opacity-30" />
-      <View className="h-[18px] w-[18px] rounded-full border-[3px] border-surface bg-accent" />
-    </View>
-  );
-}
-
-export function buildMarkers(userLocation: Coordinates | null, selectedPoint: CashPoint | null): MapMarker[] {
-  const markers: MapMarker[] = [];
-  if (userLocation) markers.push({ id: 'user', coordinates: userLocation, anchor: 'center', element: <UserDot /> });
-  if (selectedPoint) {
-    const element = <SelectedPin cashPoint={selectedPoint} />;
-    markers.push({ id: `selected-${selectedPoint.id}`, coordinates: selectedPoint, anchor: 'bottom', element });
-  }
-  return markers;
+export function buildSelectedMarker(cashPoint: CashPoint): MapMarker {
+  return { id: cashPoint.id, coordinates: cashPoint, element: <SelectedPin cashPoint={cashPoint} /> };
 }
