@@ -7,7 +7,11 @@ const MAP_ASSET_EXTENSIONS = ['pmtiles', 'pbf', 'geojson'];
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push(...MAP_ASSET_EXTENSIONS);
-  return withNativeWind(config, { input: require.resolve('./global.css'), inlineRem: 16 });
+  return withNativeWind(config, {
+    input: require.resolve('./global.css'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
 }
 
 module.exports = { createMetroConfig };
