@@ -38,6 +38,11 @@ test('statement', async ({ page, simulator, openApp }) => {
   await expect(page.getByRole('slider')).toBeVisible();
   await capture(page, 'statement');
 
+  await page.getByRole('slider').hover();
+  await page.mouse.down();
+  await capture(page, 'statement-selection');
+  await page.mouse.up();
+
   await page.getByRole('checkbox', { name: '12 meses' }).click();
   await capture(page, 'statement-year');
 

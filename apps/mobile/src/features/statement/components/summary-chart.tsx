@@ -3,18 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Schemas } from '@/shared/api';
 import { Amount, BarChart, Card, Skeleton, SkeletonGroup, Text } from '@/shared/components/ui';
-import { formatNumericDate } from '@/shared/lib/dates';
 import { useMaskedMoneyFormat } from '@/shared/lib/hide-balance';
 import { useDateFormat } from '@/shared/lib/use-date-format';
 
 import { useStatementSummary } from '../api/queries';
+import { type ChartGroup, groupBuckets, type Summary } from '../lib/chart-groups';
 import type { StatementFilters } from '../lib/filters';
-
-type Summary = Schemas['StatementSummaryResponse'];
-
-const DAYS_PER_WEEK = 7;
 
 function Total({ label, cents, dotClassName }: { label: string; cents: number; dotClassName: string }) {
   return (
@@ -28,49 +23,54 @@ function Total({ label, cents, dotClassName }: { label: string; cents: number; d
   );
 }
 
-function useBucketLabels({ interval, buckets }: Summary) {
+function useChartLabels(interval: Summary['interval']) {
   const { formatWeekday, formatShortMonth, formatDayMonth } = useDateFormat();
-  if (interval === 'month') {
-    return {
-      formatAxisLabel: formatShortMonth,
-      formatSelection: (date: string) => `${formatShortMonth(date)} ${date.slice(0, 4)}`,
-    };
+  const formatMonthYear = (date: string) => `${formatShortMonth(date)} ${date.slice(0, 4)}`;
+  const formatBucketDate = interval === 'month' ? formatMonthYear : formatDayMonth;
+
+  function formatAxisLabel({ firstDate }: ChartGroup, hasMergedDays: boolean): string {
+    if (interval === 'month') return formatShortMonth(firstDate);
+    return hasMergedDays ? formatDayMonth(firstDate) : formatWeekday(firstDate);
   }
-  const formatNumericDay = (date: string) => formatNumericDate(date).slice(0, 5);
-  return {
-    formatAxisLabel: buckets.length <= DAYS_PER_WEEK ? formatWeekday : formatNumericDay,
-    formatSelection: formatDayMonth,
-  };
+
+  function formatPeriod(firstDate: string, lastDate: string): string {
+    if (firstDate === lastDate) return formatBucketDate(firstDate);
+    return `${formatBucketDate(firstDate)} – ${formatBucketDate(lastDate)}`;
+  }
+
+  return { formatAxisLabel, formatPeriod };
 }
 
 function SummaryCard({ summary }: { summary: Summary }) {
   const { t } = useTranslation('statement');
   const formatAmount = useMaskedMoneyFormat();
-  const { formatAxisLabel, formatSelection } = useBucketLabels(summary);
+  const { formatAxisLabel, formatPeriod } = useChartLabels(summary.interval);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const selectedBucket = selectedIndex === null ? undefined : summary.buckets[selectedIndex];
-  const { inCents, outCents } = selectedBucket ?? summary;
-  const selectionLabel = selectedBucket ? formatSelection(selectedBucket.startDate) : '';
+
+  const groups = groupBuckets(summary);
+  const selectedGroup = selectedIndex === null ? undefined : groups[selectedIndex];
+  const firstGroup = selectedGroup ?? groups[0];
+  const lastGroup = selectedGroup ?? groups.at(-1);
+  if (!firstGroup || !lastGroup) return null;
+
+  const period = formatPeriod(firstGroup.firstDate, lastGroup.lastDate);
+  const { inCents, outCents } = selectedGroup ?? summary;
 
   return (
-    <Card className="gap-3 pb-3">
+    <Card className="gap-2 py-3">
+      <Text variant="caption" weight="semibold" color="text">
+        {period}
+      </Text>
       <View className="flex-row flex-wrap gap-x-5 gap-y-1">
         <Total label={t('chart.in')} cents={inCents} dotClassName="bg-primary" />
         <Total label={t('chart.out')} cents={outCents} dotClassName="bg-accent" />
-        <Text variant="caption" weight="bold" color="text" className="absolute right-0 top-0">
-          {selectionLabel}
-        </Text>
       </View>
       <BarChart
         label={t('chart.label')}
-        valueText={t('chart.value', {
-          period: selectionLabel || t('chart.total'),
-          inAmount: formatAmount(inCents),
-          outAmount: formatAmount(outCents),
-        })}
-        groups={summary.buckets.map((bucket) => ({
-          label: formatAxisLabel(bucket.startDate),
-          values: [bucket.inCents, bucket.outCents],
+        valueText={t('chart.value', { period, inAmount: formatAmount(inCents), outAmount: formatAmount(outCents) })}
+        groups={groups.map((group) => ({
+          label: formatAxisLabel(group, groups.length < summary.buckets.length),
+          values: [group.inCents, group.outCents],
         }))}
         seriesColors={['primary', 'accent']}
         selectedIndex={selectedIndex}
@@ -86,7 +86,7 @@ export function SummaryChart({ filters }: { filters: StatementFilters }) {
   if (isPending) {
     return (
       <SkeletonGroup>
-        <Skeleton className="h-[204px] rounded-card" />
+        <Skeleton className="h-[222px] rounded-card" />
       </SkeletonGroup>
     );
   }

@@ -1,15 +1,18 @@
 import { useState } from 'react';
 import { View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
-import Svg, { G, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
 import { playHaptic } from '@/shared/lib/haptics';
 import { fontFamilies, useTheme, type ColorToken } from '@/shared/theme';
 
 const PLOT_HEIGHT = 96;
 const AXIS_HEIGHT = 24;
-const MIN_BAR_HEIGHT = 3;
-const MAX_BAR_WIDTH = 11;
-const LABEL_CHARACTER_WIDTH = 11;
+const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_WIDTH = 13;
+const LABEL_CHARACTER_WIDTH = 6.5;
+const LABEL_GAP = 2;
+const OUTLIER_RATIO = 2;
+const OUTLIER_HEADROOM = 1.3;
 
 export interface BarGroup {
   label: string;
@@ -28,27 +31,48 @@ interface BarChartProps {
   valueText: string;
 }
 
+/** The value of a full-height bar. An outlier, such as a salary, exceeds it instead of flattening the others. */
+function getScaleMaximum(groups: BarGroup[]): number {
+  const values = groups.flatMap((group) => group.values).sort((first, second) => second - first);
+  const [largest = 0, secondLargest = 0] = values;
+  const isOutlier = secondLargest > 0 && largest > OUTLIER_RATIO * secondLargest;
+  return isOutlier ? OUTLIER_HEADROOM * secondLargest : Math.max(1, largest);
+}
+
 function Plot({ groups, seriesColors, selectedIndex, width }: BarChartProps & { width: number }) {
   const { colors } = useTheme();
   const groupWidth = width / groups.length;
   const barStep = Math.min(MAX_BAR_WIDTH + 3, (groupWidth * 0.8) / seriesColors.length);
   const barWidth = barStep * 0.8;
-  const maxValue = Math.max(1, ...groups.flatMap((group) => group.values));
-  const labelWidth = LABEL_CHARACTER_WIDTH * Math.max(...groups.map((group) => group.label.length));
+  const scaleMaximum = getScaleMaximum(groups);
+  const labelWidth = LABEL_CHARACTER_WIDTH * Math.max(...groups.map((group) => group.label.length)) + LABEL_GAP;
   const labelInterval = Math.ceil(labelWidth / groupWidth);
 
   const renderBar = (color: ColorToken, value: number, seriesIndex: number) => {
-    const height = Math.max(MIN_BAR_HEIGHT, (value / maxValue) * PLOT_HEIGHT);
+    const height = Math.max(MIN_BAR_HEIGHT, Math.min(1, value / scaleMaximum) * PLOT_HEIGHT);
+    const x = (seriesIndex - (seriesColors.length - 1) / 2) * barStep - barWidth / 2;
     return (
-      <Rect
-        key={seriesIndex}
-        x={(seriesIndex - (seriesColors.length - 1) / 2) * barStep - barWidth / 2}
-        y={PLOT_HEIGHT - height}
-        width={barWidth}
-        height={height}
-        rx={Math.min(4, barWidth / 2, height / 2)}
-        fill={value > 0 ? colors[color] : colors.border}
-      />
+      <G key={seriesIndex}>
+        <Rect
+          x={x}
+          y={PLOT_HEIGHT - height}
+          width={barWidth}
+          height={height}
+          rx={Math.min(4, barWidth / 2, height / 2)}
+          fill={value > 0 ? colors[color] : colors.border}
+        />
+        {value > scaleMaximum && (
+          <Line
+            testID="bar-break"
+            x1={x - 1}
+            y1={16}
+            x2={x + barWidth + 1}
+            y2={10}
+            stroke={colors.surface}
+            strokeWidth={3}
+          />
+        )}
+      </G>
     );
   };
 
