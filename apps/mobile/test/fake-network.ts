@@ -16,7 +16,7 @@ export function addNetworkStateListener(listener: Listener) {
   return { remove: () => listeners.delete(listener) };
 }
 
-export function setConnected(isConnected: boolean): void {
+export function setConnected(isConnected: boolean, { emitsEvent = true } = {}): void {
   network.isConnected = isConnected;
-  listeners.forEach((listener) => listener({ isConnected }));
+  if (emitsEvent) listeners.forEach((listener) => listener({ isConnected }));
 }

@@ -77,9 +77,14 @@ export async function invalidateTopics(topics: readonly Topic[]): Promise<void> 
 export function trackDeviceState(): void {
   onlineManager.setEventListener((setOnline) => {
     const applyState = (state: NetworkState) => setOnline(state.isConnected !== false);
-    void getNetworkStateAsync().then(applyState);
-    const subscription = addNetworkStateListener(applyState);
-    return () => subscription.remove();
+    const readState = () => void getNetworkStateAsync().then(applyState);
+    readState();
+    const subscriptions = [
+      addNetworkStateListener(applyState),
+      // Android reports no network to an app that it restricts in the background, and sends no event when that ends.
+      AppState.addEventListener('change', (state) => state === 'active' && readState()),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   });
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
