@@ -1,6 +1,7 @@
+import { setConnected } from '@test/fake-network';
 import { advanceTime, pressButton, renderApp } from '@test/index';
-import { act, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { AppState, type AppStateStatus, Modal } from 'react-native';
 
 const LOCK_TITLE = 'Sua conta está protegida';
 const MINUTE_MS = 60_000;
@@ -79,4 +80,22 @@ it('covers the balances in the app switcher', async () => {
   await setAppState('inactive');
 
   expect(screen.getByTestId('app-switcher-cover')).toBeOnTheScreen();
+});
+
+it('covers an open sheet, which is drawn above the screen and its cover', async () => {
+  await renderLockableApp({ isOwner: true, route: '/profile' });
+  await pressButton(/Sair da conta/);
+
+  await setAppState('inactive');
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByTestId('app-switcher-cover')).toBeOnTheScreen();
+});
+
+it('finds a connection that returned in the background without an event', async () => {
+  await renderLockableApp({ isOwner: true, isOnline: false });
+  setConnected(true, { emitsEvent: false });
+
+  await setAppState('active');
+
+  expect(screen.queryByText(/Sem internet/)).toBeNull();
 });

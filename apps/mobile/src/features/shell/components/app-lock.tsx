@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { BrandMark } from '@/shared/components/ui';
+import { AppSwitcherCover } from '@/shared/components/ui';
 import { useSessionStore } from '@/shared/session';
 
 import { useAutoLock } from '../hooks/use-auto-lock';
@@ -11,19 +11,16 @@ import { LockScreen } from '../screens/lock-screen';
 export function AppLock({ children }: PropsWithChildren) {
   const isSignedIn = useSessionStore((state) => state.session !== null);
   const isAppLocked = useSessionStore((state) => state.isAppLocked);
-  const { isInForeground } = useAutoLock();
+  useAutoLock();
 
   return (
     <>
-      <View className="flex-1" aria-hidden={isAppLocked}>
+      {/* A view that is flattened while unlocked would re-parent the native navigator on every lock. */}
+      <View className="flex-1" collapsable={false} aria-hidden={isAppLocked}>
         {children}
       </View>
       {isAppLocked && <LockScreen />}
-      {isSignedIn && !isAppLocked && !isInForeground && (
-        <View testID="app-switcher-cover" className="absolute inset-0 items-center justify-center bg-background">
-          <BrandMark size={96} />
-        </View>
-      )}
+      {isSignedIn && !isAppLocked && <AppSwitcherCover />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { getSession, useSessionStore } from '@/shared/session';
@@ -12,9 +12,7 @@ function hasLockTimeoutElapsed(backgroundedAt: number): boolean {
 }
 
 /** Locks the app when it returns after `LOCK_TIMEOUT_MS` in the background. */
-export function useAutoLock(): { isInForeground: boolean } {
-  const [isInForeground, setIsInForeground] = useState(true);
-
+export function useAutoLock(): void {
   useEffect(() => {
     let backgroundedAt: number | null = null;
     const subscription = AppState.addEventListener('change', (state) => {
@@ -23,10 +21,7 @@ export function useAutoLock(): { isInForeground: boolean } {
         if (getSession() && hasLockTimeoutElapsed(backgroundedAt)) useSessionStore.setState({ isAppLocked: true });
         backgroundedAt = null;
       }
-      setIsInForeground(state === 'active');
     });
     return () => subscription.remove();
   }, []);
-
-  return { isInForeground };
 }

@@ -1,6 +1,7 @@
 export * from './action-tile';
 export * from './amount-field';
 export * from './amount';
+export * from './app-switcher-cover';
 export * from './badge';
 export * from './banner';
 export * from './bar-chart';

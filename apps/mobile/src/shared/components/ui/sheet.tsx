@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, PanResponder, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -8,11 +8,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSessionStore } from '@/shared/session/session-store';
 import { ThemeScope, useTheme } from '@/shared/theme';
 
+import { AppSwitcherCover } from './app-switcher-cover';
 import { Text } from './text';
 import { ToastHost } from './toast';
 
 const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 const DISMISS_DISTANCE = 80;
+const REPLACEMENT_DELAY_MS = 100;
+
+let openSheetCount = 0;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -76,13 +80,27 @@ function SheetPanel({ onClose, title, footer, children }: Omit<SheetProps, 'isOp
   );
 }
 
-/** A bottom sheet for a short choice. Its content is unmounted while closed. */
-export function Sheet({ isOpen, ...panelProps }: SheetProps) {
+/** iOS drops a modal that is presented while another is being dismissed, so a sheet that replaces one waits. */
+function useCanPresent(): boolean {
+  const [canPresent, setCanPresent] = useState(() => openSheetCount === 0);
+
+  useEffect(() => {
+    openSheetCount += 1;
+    const timer = setTimeout(() => setCanPresent(true), REPLACEMENT_DELAY_MS);
+    return () => {
+      openSheetCount -= 1;
+      clearTimeout(timer);
+    };
+  }, []);
+
+  return canPresent;
+}
+
+function OpenSheet(panelProps: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation('ui');
   const { scheme } = useTheme();
-  // A modal is drawn above every screen, the app lock included.
-  const isAppLocked = useSessionStore((session) => session.isAppLocked);
-  if (!isOpen || isAppLocked) return null;
+  const canPresent = useCanPresent();
+  if (!canPresent) return null;
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={panelProps.onClose}>
@@ -101,7 +119,15 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps) {
           <SheetPanel {...panelProps} />
         </KeyboardAvoidingView>
         <ToastHost />
+        <AppSwitcherCover />
       </ThemeScope>
     </Modal>
   );
+}
+
+/** A bottom sheet for a short choice. Its content is unmounted while closed. */
+export function Sheet({ isOpen, ...panelProps }: SheetProps) {
+  // A modal is drawn above every screen, the app lock included.
+  const isAppLocked = useSessionStore((session) => session.isAppLocked);
+  return isOpen && !isAppLocked ? <OpenSheet {...panelProps} /> : null;
 }

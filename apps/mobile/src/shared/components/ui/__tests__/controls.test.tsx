@@ -1,19 +1,23 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { useState, type ReactElement } from 'react';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { AmountField, BarChart, Button, Sheet, ToastHost } from '..';
 
-function renderControl(control: ReactElement) {
-  render(
+function ControlHost({ children }: PropsWithChildren) {
+  return (
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
       <View>
         <ToastHost />
-        {control}
+        {children}
       </View>
-    </SafeAreaInsetsContext>,
+    </SafeAreaInsetsContext>
   );
+}
+
+function renderControl(control: ReactElement) {
+  render(control, { wrapper: ControlHost });
 }
 
 function ControlledAmountField() {
@@ -67,6 +71,17 @@ describe('Sheet', () => {
 
     expect(screen.getAllByText('Sem internet', { includeHiddenElements: true })).toHaveLength(1);
   });
+
+  it('waits for the sheet that it replaces to be dismissed', () => {
+    const buildSheet = (title: string) => <Sheet key={title} isOpen title={title} onClose={jest.fn()} />;
+    renderControl(buildSheet('Primeira'));
+
+    screen.rerender(buildSheet('Segunda'));
+
+    expect(screen.queryByText('Segunda')).toBeNull();
+    act(() => jest.advanceTimersByTime(100));
+    expect(screen.getByText('Segunda')).toBeOnTheScreen();
+  });
 });
 
 describe('AmountField', () => {
@@ -96,13 +111,11 @@ describe('AmountField', () => {
 });
 
 describe('BarChart', () => {
-  it('selects the group under the finger', () => {
-    const onSelectIndex = jest.fn();
-    const groups = ['seg', 'ter', 'qua'].map((label) => ({ label, values: [100] }));
+  function renderChart(values: number[], onSelectIndex = jest.fn()) {
     renderControl(
       <BarChart
         label="Gráfico"
-        groups={groups}
+        groups={values.map((value) => ({ label: 'seg', values: [value] }))}
         seriesColors={['primary']}
         selectedIndex={null}
         valueText=""
@@ -110,9 +123,24 @@ describe('BarChart', () => {
       />,
     );
     fireEvent(screen.getByRole('slider'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+  }
+
+  it('selects the group under the finger', () => {
+    const onSelectIndex = jest.fn();
+    renderChart([100, 100, 100], onSelectIndex);
 
     fireEvent(screen.getByRole('slider'), 'responderMove', { nativeEvent: { locationX: 250 } });
 
     expect(onSelectIndex).toHaveBeenCalledWith(2);
+  });
+
+  it.each([
+    ['breaks a bar above twice the next largest', [100, 201, 50], 1],
+    ['keeps a bar of twice the next largest whole', [100, 200, 50], 0],
+    ['keeps the only bar whole', [0, 200, 0], 0],
+  ])('%s', (_name, values, expectedBreakCount) => {
+    renderChart(values);
+
+    expect(screen.queryAllByTestId('bar-break')).toHaveLength(expectedBreakCount);
   });
 });
