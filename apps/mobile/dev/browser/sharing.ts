@@ -3,9 +3,8 @@ import type { Sharing } from '@/services';
 export const sharing: Sharing = {
   shareText: async (text) => console.info(`shared text: ${text}`),
   async shareFile({ fileName, mimeType, content }) {
-    const part = typeof content === 'string' ? content : new Uint8Array(content);
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([part], { type: mimeType }));
+    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
     link.download = fileName;
     link.click();
   },

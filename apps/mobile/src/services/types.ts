@@ -66,7 +66,7 @@ export interface Camera {
 export interface SharedFile {
   fileName: string;
   mimeType: string;
-  content: string | Uint8Array;
+  content: string;
 }
 
 export interface Sharing {

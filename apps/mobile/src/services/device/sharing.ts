@@ -12,7 +12,8 @@ export const sharing: Sharing = {
   async shareFile({ fileName, mimeType, content }) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
-    file.write(content);
+    // As bytes, because a native string conversion may drop a leading byte order mark.
+    file.write(new TextEncoder().encode(content));
     await shareAsync(file.uri, { mimeType });
   },
   async shareViewAsImage(viewRef) {
