@@ -5,19 +5,13 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Circle } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
-import { BrandMark, Icon, Text, Touchable, useBottomMargin } from '@/shared/components/ui';
+import { BrandDots, BrandMark, Icon, Text, Touchable, useBottomMargin } from '@/shared/components/ui';
 import { setLanguage, usePreferences } from '@/shared/preferences';
-import { brandColors, colorsByScheme, ThemeScope } from '@/shared/theme';
+import { brandColors, ThemeScope } from '@/shared/theme';
 
 import { setVerification } from '../verification-store';
-
-const DOT_COUNT = 8;
-const ACCENT_DOT_INDEX = 1;
-const RING_RADIUS = 100;
-const DOT_RADIUS = 29;
-const ACCENT_DOT_RADIUS = 36;
 
 /** Forgets the number verified in an abandoned attempt, which may not be the one needed now. */
 function startFlow(href: string): void {
@@ -30,25 +24,13 @@ function RingBackdrop() {
   return (
     <View aria-hidden className="min-h-24 grow">
       <Svg
-        viewBox="-130 -130 192 260"
+        viewBox="-50 -50 73.5 100"
         preserveAspectRatio="xMaxYMid meet"
         width="100%"
         height="100%"
         style={StyleSheet.absoluteFill}
       >
-        {Array.from({ length: DOT_COUNT }, (_, index) => {
-          const angle = (2 * Math.PI * index) / DOT_COUNT;
-          const isAccent = index === ACCENT_DOT_INDEX;
-          return (
-            <Circle
-              key={index}
-              cx={RING_RADIUS * Math.sin(angle)}
-              cy={-RING_RADIUS * Math.cos(angle)}
-              r={isAccent ? ACCENT_DOT_RADIUS : DOT_RADIUS}
-              fill={isAccent ? colorsByScheme.light.accent : brandColors.gradientDot}
-            />
-          );
-        })}
+        <BrandDots dotColor={brandColors.gradientDot} />
       </Svg>
     </View>
   );
