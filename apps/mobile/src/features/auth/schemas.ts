@@ -9,6 +9,8 @@ import { extractDigits } from '@/shared/lib/masks';
 
 const MINIMUM_AGE_YEARS = 18;
 const MAXIMUM_AGE_YEARS = 120;
+// Two or more words without digits. The server's stricter check comes only after the photos and the PIN.
+const FULL_NAME_PATTERN = /^[^\s\d]+(?:\s+[^\s\d]+)+$/;
 
 // The message is looked up during validation, so that it follows the current language.
 const describeError = (key: ParseKeys<'auth'>) => ({ error: () => i18n.t(key, { ns: 'auth' }), abort: true });
@@ -43,10 +45,7 @@ export const identitySchema = z.object({
 });
 
 export const applicationSchema = identitySchema.extend({
-  name: z
-    .string()
-    .trim()
-    .regex(/\S\s+\S/, describeError('errors.name')),
+  name: z.string().trim().regex(FULL_NAME_PATTERN, describeError('errors.name')),
   birthDate: z
     .string()
     .refine(

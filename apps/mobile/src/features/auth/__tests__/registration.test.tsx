@@ -57,6 +57,7 @@ describe('form', () => {
 
   it.each([
     ['a single name', { 'Nome completo': 'Joana' }, /nome completo/],
+    ['a digit in the name', { 'Nome completo': 'Joana Si1va' }, /nome completo/],
     ['a wrong check digit', { CPF: '52998224726' }, /CPF não é válido/],
     ['a repeated CPF', { CPF: '11111111111' }, /CPF não é válido/],
     ['a date that does not exist', { 'Data de nascimento': '31021990' }, /Confira a data/],

@@ -4,8 +4,8 @@ import { advanceTime, emitRefetch, fakeApi, pressButton, renderApp } from '@test
 
 import { useHideBalanceStore } from '@/shared/lib/hide-balance';
 
-async function deliverNotification() {
-  const notification = buildNotification({ title: 'Você recebeu R$ 48,00' });
+async function deliverNotification(overrides = {}) {
+  const notification = buildNotification({ title: 'Você recebeu R$ 48,00', ...overrides });
   inbox.notifications = [notification, ...inbox.notifications];
   await emitRefetch('notifications');
   await advanceTime(50);
@@ -85,6 +85,14 @@ describe('toast', () => {
     await renderApp({ route: '/notifications' });
 
     await deliverNotification();
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  it('does not repeat the decision that the registration status shows', async () => {
+    await renderApp({ route: '/registration/status' });
+
+    await deliverNotification({ subjectType: 'profile' });
 
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });

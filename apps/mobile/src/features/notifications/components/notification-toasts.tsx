@@ -13,6 +13,11 @@ import { useOpenNotification } from '../lib/use-open-notification';
 /** These screens are shown to a payer and confirm payments themselves. A toast would cover their QR code. */
 const PAYER_FACING_ROUTES = /^\/receive(\/point-of-sale|\/charges\/(?!new$).+)?$/;
 
+function isShownOn(pathname: string, notification: Notification): boolean {
+  if (pathname === '/registration/status') return notification.subjectType === 'profile';
+  return pathname === '/notifications' || pathname === getSubjectRoute(notification);
+}
+
 /** Shows a toast for each notification that arrives while the app is open. */
 export function NotificationToasts() {
   const { data: summary, isFetchedAfterMount } = useNotificationSummary();
@@ -24,8 +29,8 @@ export function NotificationToasts() {
   const latestId = useRef<string | null | undefined>(undefined);
 
   const announceNotification = useEffectEvent((notification: Notification) => {
-    const isOnScreen = pathname === '/notifications' || pathname === getSubjectRoute(notification);
-    if (notification.isRead || isOnScreen || isAppLocked || PAYER_FACING_ROUTES.test(pathname)) return;
+    if (notification.isRead || isShownOn(pathname, notification) || isAppLocked || PAYER_FACING_ROUTES.test(pathname))
+      return;
     showToast(maskAmounts(notification.title), {
       description: maskAmounts(notification.body),
       onPress: () => openNotification(notification),
