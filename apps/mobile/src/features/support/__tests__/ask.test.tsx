@@ -33,6 +33,17 @@ describe('asking for support', () => {
     expect(screen.getByText(/100,00/)).toBeOnTheScreen();
   });
 
+  it('keeps the typed purpose after a visit to the other tab', async () => {
+    await renderApp({ route: ASK_ROUTE });
+    await typeInField('Para quê?', 'Bicicleta');
+
+    for (const name of ['Apoiar', 'Pedir']) {
+      await act(async () => fireEvent.press(screen.getByRole('tab', { name })));
+    }
+
+    expect(await screen.findByDisplayValue('Bicicleta')).toBeOnTheScreen();
+  });
+
   it('asks for the purpose before the review', async () => {
     await renderApp({ route: ASK_ROUTE });
     await typeInField('De quanto você precisa?', '1.200');

@@ -1,21 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
 
 import { Button, FormAmountField, FormTextField, QueryView, Skeleton, SkeletonGroup } from '@/shared/components/ui';
-import { formatCompactMoney } from '@/shared/lib/money';
 import { useDebouncedValue } from '@/shared/lib/use-debounced-value';
 import { useMoneyRestriction } from '@/shared/session';
 
 import { type SupportTerms, useSupportQuote } from '../api/queries';
+import { type AskFormState, PURPOSE_LENGTH } from '../hooks/use-ask-form';
 import { InstallmentStepper } from './installment-stepper';
 import { QuoteCard } from './quote-card';
-
-const DEFAULT_INSTALLMENT_COUNT = 6;
-const PURPOSE_LENGTH = { minimum: 3, maximum: 60 };
 
 interface LiveQuoteProps {
   terms: SupportTerms;
@@ -40,23 +35,10 @@ function LiveQuote({ terms, amountCents, installmentCount }: LiveQuoteProps) {
   );
 }
 
-export function AskForm({ terms }: { terms: SupportTerms }) {
+export function AskForm({ terms, form }: { terms: SupportTerms; form: AskFormState }) {
   const { t } = useTranslation(['support', 'common']);
   const restriction = useMoneyRestriction();
-  const amountRange = t('ask.amountRange', {
-    minimum: formatCompactMoney(terms.minimumRequestCents),
-    maximum: formatCompactMoney(terms.maximumRequestCents),
-  });
-  const schema = z.object({
-    amountCents: z.number().min(terms.minimumRequestCents, amountRange).max(terms.maximumRequestCents, amountRange),
-    installmentCount: z.number(),
-    purpose: z.string().trim().min(PURPOSE_LENGTH.minimum, t('ask.purposeRequired')),
-  });
-  const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(schema),
-    mode: 'onTouched',
-    defaultValues: { amountCents: 0, installmentCount: DEFAULT_INSTALLMENT_COUNT, purpose: '' },
-  });
+  const { control, handleSubmit, setValue, schema, amountRange } = form;
   const [amountCents, installmentCount] = useWatch({ control, name: ['amountCents', 'installmentCount'] });
   const openReview = handleSubmit((params) => router.push({ pathname: '/support/review', params }));
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, OfflineBanner, QueryView } from '@/shared/components/ui';
 
 import { useSupportRequest, useSupportTerms } from '../api/queries';
+import type { AskFormState } from '../hooks/use-ask-form';
 import { AskForm } from './ask-form';
 import { OwnRequest } from './own-request';
 import { RequestSkeleton } from './request-skeleton';
@@ -17,7 +18,7 @@ function RunningRequest({ requestId }: { requestId: string }) {
   );
 }
 
-export function AskTab() {
+export function AskTab({ form }: { form: AskFormState }) {
   const { t } = useTranslation('support');
   const terms = useSupportTerms();
 
@@ -26,7 +27,11 @@ export function AskTab() {
       {(data) => (
         <>
           <OfflineBanner query={terms} />
-          {data.runningRequestId ? <RunningRequest requestId={data.runningRequestId} /> : <AskForm terms={data} />}
+          {data.runningRequestId ? (
+            <RunningRequest requestId={data.runningRequestId} />
+          ) : (
+            <AskForm terms={data} form={form} />
+          )}
           <ListRow
             icon={History}
             title={t('history.title')}

@@ -9,6 +9,7 @@ import { IconButton, Screen, SegmentedControl } from '@/shared/components/ui';
 import { AskTab } from '../components/ask-tab';
 import { GiveTab } from '../components/give-tab';
 import { HowItWorksSheet } from '../components/how-it-works-sheet';
+import { useAskForm } from '../hooks/use-ask-form';
 
 const TABS = ['ask', 'give'] as const;
 
@@ -19,6 +20,7 @@ function selectTab(tab: (typeof TABS)[number]): void {
 export function SupportScreen() {
   const { t } = useTranslation('support');
   const isAsking = useLocalSearchParams<{ tab?: string }>().tab === 'ask';
+  const askForm = useAskForm();
   const [isHelpOpen, setHelpOpen] = useState(false);
 
   return (
@@ -36,7 +38,7 @@ export function SupportScreen() {
         onChange={selectTab}
         className={isAsking ? undefined : 'mx-5'}
       />
-      {isAsking ? <AskTab /> : <GiveTab onAsk={() => selectTab('ask')} />}
+      {isAsking ? <AskTab form={askForm} /> : <GiveTab onAsk={() => selectTab('ask')} />}
       <HowItWorksSheet isOpen={isHelpOpen} onClose={() => setHelpOpen(false)} />
     </Screen>
   );
