@@ -1,6 +1,9 @@
+import pytest
+
 from ciranda.database import db
 from ciranda.formats.pix_key import PixKeyType
 from ciranda.modules.pix import keys
+from ciranda.modules.pix.errors import EmailIsPixKeyError
 from ciranda.modules.pix.models import ChargeStatus
 from ciranda.modules.pix.salary import get_salary_account
 from ciranda.use_cases.approve_user import approve_registration
@@ -49,13 +52,13 @@ def test_recovery_with_same_phone_keeps_phone_key():
     assert list_key_types(user) == ["evp", "phone"]
 
 
-def test_email_change_removes_email_key():
+@pytest.mark.parametrize("new_email", ["rosa.oliveira@example.com", None], ids=["change", "removal"])
+def test_email_stays_while_it_is_a_key(new_email):
     user = create_pix_user(email="rosa@example.com")
     create_key(user, PixKeyType.EMAIL)
 
-    change_email(user.id, "rosa.oliveira@example.com")
-
-    assert list_key_types(user) == ["evp"]
+    with pytest.raises(EmailIsPixKeyError):
+        change_email(user.id, new_email)
 
 
 def test_blocking_cancels_open_charges():

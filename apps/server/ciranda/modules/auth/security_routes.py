@@ -17,7 +17,7 @@ from ciranda.modules.auth.schemas import (
     PinChangeRequest,
 )
 from ciranda.modules.users.schemas import UserResponse, build_user_response
-from ciranda.use_cases.change_email import change_email
+from ciranda.use_cases.change_email import change_email, require_no_email_key
 
 blueprint = Blueprint("security", __name__)
 
@@ -33,6 +33,7 @@ def change_pin(json: PinChangeRequest) -> None:
 @endpoint()
 def send_email_code(json: EmailRequest) -> CodeSentResponse:
     """Mail a code to an address that the user wants to add."""
+    require_no_email_key(get_current_user().id)
     credentials.send_email_code(get_current_user(), json.email.lower(), get_remote_address())
     return CodeSentResponse()
 

@@ -71,3 +71,7 @@ class RefundPeriodEndedError(CodedError):
 
     def __init__(self, refund_deadline: datetime) -> None:
         super().__init__(f"refund_deadline={refund_deadline.isoformat()} has passed", refund_deadline=refund_deadline)
+
+
+class EmailIsPixKeyError(ConflictError):
+    code = "email_is_pix_key"

@@ -86,7 +86,6 @@ function VerifiedEmail({ email, onChange }: { email: string; onChange: () => voi
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const removal = useApiMutation({
     mutationFn: () => api.delete('/me/email'),
-    invalidates: ['pix'],
     onSuccess(user) {
       setCurrentUser(user);
       showToast(t('removed'), { kind: 'success' });
