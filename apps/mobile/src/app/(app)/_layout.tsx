@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { ChatOutboxSender } from '@/features/chat/outbox/outbox-sender';
+import { ChatOutboxSender } from '@/features/chat/lib/outbox-sender';
 import { NotificationToasts } from '@/features/notifications/components/notification-toasts';
 import { ReusableCodeLoader } from '@/features/receive/components/reusable-code-loader';
 import { SessionGate } from '@/features/shell/components/session-gate';

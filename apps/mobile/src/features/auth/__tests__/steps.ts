@@ -1,7 +1,7 @@
 import { ONE_TIME_CODE } from '@test/fake-api/handlers/identity';
 import { advanceTime, enterPin, fillFields, pressButton } from '@test/index';
 
-import { setVerification } from '../verification-store';
+import { setVerification } from '../lib/verification-store';
 
 beforeEach(() => setVerification(null));
 

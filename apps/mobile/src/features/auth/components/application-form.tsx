@@ -9,7 +9,7 @@ import { formatCpf } from '@/shared/lib/masks';
 import type { User } from '@/shared/session';
 
 import { type FormStep, useFormSteps } from '../hooks/use-form-steps';
-import { applicationSchema, type ApplicationValues } from '../schemas';
+import { applicationSchema, type ApplicationValues } from '../lib/schemas';
 import { FieldsStep, NewPinStep, PersonalDataFields } from './form-steps';
 import { PhotoStep } from './photo-step';
 

@@ -8,7 +8,7 @@ import { Button, FormTextField } from '@/shared/components/ui';
 import { formatCpf, formatDateInput } from '@/shared/lib/masks';
 import { NewPinEntry } from '@/shared/pin';
 
-import type { ApplicationValues, IdentityValues } from '../schemas';
+import type { ApplicationValues, IdentityValues } from '../lib/schemas';
 
 interface FieldsStepProps extends StepFrame {
   name: 'personalData' | 'address' | 'recoveryCpf';

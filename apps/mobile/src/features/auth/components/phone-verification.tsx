@@ -12,8 +12,8 @@ import { useBackInterception } from '@/shared/lib/use-back-interception';
 import { useOfflineReason } from '@/shared/lib/use-offline-reason';
 import { CodeEntry } from '@/shared/one-time-code';
 
-import { phoneSchema } from '../schemas';
-import { setVerification, type Verification } from '../verification-store';
+import { phoneSchema } from '../lib/schemas';
+import { setVerification, type Verification } from '../lib/verification-store';
 
 interface PhoneVerificationProps {
   title: string;

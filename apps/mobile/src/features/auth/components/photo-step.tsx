@@ -13,7 +13,7 @@ import { type ImagePickerResult, useServices } from '@/services';
 import { type StepFrame, StepScreen } from '@/shared/components/step-screen';
 import { Banner, Button, Icon, RingIllustration, Text } from '@/shared/components/ui';
 
-import type { IdentityValues } from '../schemas';
+import type { IdentityValues } from '../lib/schemas';
 
 const PHOTO_KINDS = {
   documentPhoto: { camera: 'back', icon: IdCard, contentFit: 'contain' },

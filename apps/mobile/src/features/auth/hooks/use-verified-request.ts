@@ -1,7 +1,7 @@
 import { hasErrorCode } from '@/shared/api';
 import { showToast } from '@/shared/components/ui';
 
-import { setVerification, useVerification } from '../verification-store';
+import { setVerification, useVerification } from '../lib/verification-store';
 
 /** Runs requests with the verification token, and drops the verification once it has expired. */
 export function useVerifiedRequest() {

@@ -23,8 +23,8 @@ import { PhotoStep } from '../components/photo-step';
 import { StatusMessage } from '../components/status-message';
 import { type FormStep, useFormSteps } from '../hooks/use-form-steps';
 import { useVerifiedRequest } from '../hooks/use-verified-request';
-import { identitySchema, type IdentityValues } from '../schemas';
-import { setVerification } from '../verification-store';
+import { identitySchema, type IdentityValues } from '../lib/schemas';
+import { setVerification } from '../lib/verification-store';
 
 const STEPS: FormStep<IdentityValues, 'recoveryCpf' | 'documentPhoto' | 'selfie' | 'pin'>[] = [
   { name: 'recoveryCpf', fields: ['cpf'] },

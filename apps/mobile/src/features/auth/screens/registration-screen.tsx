@@ -7,7 +7,7 @@ import { api } from '@/shared/api';
 import { type ApplicationFields, ApplicationForm } from '../components/application-form';
 import { PhoneVerification } from '../components/phone-verification';
 import { useVerifiedRequest } from '../hooks/use-verified-request';
-import { startSession } from '../start-session';
+import { startSession } from '../lib/start-session';
 
 export function RegistrationScreen() {
   const { t } = useTranslation('auth');

@@ -11,7 +11,7 @@ import { formatPhone } from '@/shared/lib/masks';
 import { PinEntry } from '@/shared/pin';
 
 import { useVerifiedRequest } from '../hooks/use-verified-request';
-import { startSession } from '../start-session';
+import { startSession } from '../lib/start-session';
 import { SignInScreen } from './sign-in-screen';
 
 export function SignInPinScreen() {

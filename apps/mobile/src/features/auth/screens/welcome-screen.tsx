@@ -11,7 +11,7 @@ import { BrandDots, BrandMark, Icon, Text, Touchable, useBottomMargin } from '@/
 import { setLanguage, usePreferences } from '@/shared/preferences';
 import { brandColors, ThemeScope } from '@/shared/theme';
 
-import { setVerification } from '../verification-store';
+import { setVerification } from '../lib/verification-store';
 
 /** Forgets the number verified in an abandoned attempt, which may not be the one needed now. */
 function startFlow(href: string): void {

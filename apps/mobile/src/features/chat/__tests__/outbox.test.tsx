@@ -4,7 +4,7 @@ import { clearSession, useSessionStore } from '@/shared/session';
 import { chat } from '@test/fake-api/handlers/chat';
 import { advanceTime, fakeApi, launchApp, pressButton, Refusal, renderApp, setOnline } from '@test/index';
 
-import { useOutboxStore } from '../outbox/outbox-store';
+import { useOutboxStore } from '../lib/outbox-store';
 import { createThread, getNewestMessage, renderThread, sendMessage } from './chat-actions';
 
 const REFUSAL = new Refusal(409, 'chat_too_many_open_threads', 'Você já tem muitas conversas abertas.');

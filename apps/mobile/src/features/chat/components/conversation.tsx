@@ -10,7 +10,7 @@ import { useMessages } from '../api/queries';
 import type { ChatThread, ThreadIdentity } from '../api/types';
 import { useReadReceipt } from '../hooks/use-read-receipt';
 import { buildConversationMessages, type ConversationMessage } from '../lib/conversation-messages';
-import { enqueueMessage, type OutboxMessage } from '../outbox/outbox-store';
+import { enqueueMessage, type OutboxMessage } from '../lib/outbox-store';
 import { AttachedTransaction } from './attached-transaction';
 import { Composer } from './composer';
 import { ConversationIntro, ConversationSkeleton, SafetyNotice, ThreadStatusNotice } from './conversation-notices';

@@ -9,7 +9,7 @@ import { Button, Icon, Text } from '@/shared/components/ui';
 import { formatTime } from '@/shared/lib/dates';
 
 import type { ConversationMessage } from '../lib/conversation-messages';
-import { removeMessage, retryMessage } from '../outbox/outbox-store';
+import { removeMessage, retryMessage } from '../lib/outbox-store';
 
 interface MessageProps {
   message: ConversationMessage;

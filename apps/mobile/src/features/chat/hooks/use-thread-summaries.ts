@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useThreads } from '../api/queries';
 import { buildThreadSummaries } from '../lib/thread-summaries';
-import { useOutboxStore } from '../outbox/outbox-store';
+import { useOutboxStore } from '../lib/outbox-store';
 
 /** The thread list's query, with the outbox merged into its items. */
 export function useThreadSummaries() {

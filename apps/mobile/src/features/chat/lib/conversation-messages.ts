@@ -1,5 +1,5 @@
 import type { ChatMessage } from '../api/types';
-import type { OutboxMessage } from '../outbox/outbox-store';
+import type { OutboxMessage } from './outbox-store';
 
 export interface ConversationMessage extends Pick<
   ChatMessage,

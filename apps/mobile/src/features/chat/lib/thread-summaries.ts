@@ -1,5 +1,5 @@
 import type { ChatThread } from '../api/types';
-import type { OutboxMessage } from '../outbox/outbox-store';
+import type { OutboxMessage } from './outbox-store';
 
 export interface ThreadSummary extends ChatThread {
   /** Set while the thread has a message in the outbox. */

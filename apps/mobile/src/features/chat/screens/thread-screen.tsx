@@ -9,7 +9,7 @@ import type { ThreadIdentity } from '../api/types';
 import { Conversation } from '../components/conversation';
 import { ConversationSkeleton } from '../components/conversation-notices';
 import { isChatSubject } from '../lib/subjects';
-import { useOutboxStore } from '../outbox/outbox-store';
+import { useOutboxStore } from '../lib/outbox-store';
 
 /** `subject` and `transactionId` are present when the route starts a new thread. */
 type ThreadParameters = { threadId: string; subject?: string; transactionId?: string };

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { Chip } from '@/shared/components/ui';
 
 import type { MerchantCategory } from '../api/types';
-import { CATEGORIES, CATEGORY_ICONS } from '../categories';
+import { CATEGORIES, CATEGORY_ICONS } from '../lib/categories';
 
 interface CategoryChipsProps {
   /** Undefined selects every category. */

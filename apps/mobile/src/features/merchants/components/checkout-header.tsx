@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { DetailRow, IconCircle, Text } from '@/shared/components/ui';
 
 import type { Checkout, Merchant } from '../api/types';
-import { CATEGORY_ICONS } from '../categories';
+import { CATEGORY_ICONS } from '../lib/categories';
 import { AccreditationBadge } from './accreditation-badge';
 
 /** Who receives the payment, as the server knows them. The badge moves below the name when they do not fit a line. */

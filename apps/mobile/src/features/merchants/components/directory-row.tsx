@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ListRow, SectionHeader } from '@/shared/components/ui';
 
 import type { DirectoryEntry } from '../api/types';
-import { CATEGORY_ICONS } from '../categories';
+import { CATEGORY_ICONS } from '../lib/categories';
 
 interface DirectoryRowProps {
   entry: DirectoryEntry;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Amount, DetailRow, IconCircle, SectionHeader, Text } from '@/shared/components/ui';
 
 import type { MerchantDetail } from '../api/types';
-import { CATEGORY_ICONS } from '../categories';
+import { CATEGORY_ICONS } from '../lib/categories';
 import { AccreditationBadge } from './accreditation-badge';
 import { MerchantQrCard } from './merchant-qr-card';
 

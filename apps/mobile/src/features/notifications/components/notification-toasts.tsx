@@ -8,7 +8,7 @@ import { useSessionStore } from '@/shared/session';
 
 import type { Notification } from '../api/queries';
 import { getSubjectRoute } from '../lib/subjects';
-import { useOpenNotification } from '../lib/use-open-notification';
+import { useOpenNotification } from '../hooks/use-open-notification';
 
 /** These screens are shown to a payer and confirm payments themselves. A toast would cover their QR code. */
 const PAYER_FACING_ROUTES = /^\/receive(\/point-of-sale|\/charges\/(?!new$).+)?$/;

@@ -18,7 +18,7 @@ import { useNotificationSummary } from '@/shared/notifications';
 
 import { useMarkAllRead, useNotifications } from '../api/queries';
 import { NotificationRow } from '../components/notification-row';
-import { useOpenNotification } from '../lib/use-open-notification';
+import { useOpenNotification } from '../hooks/use-open-notification';
 
 function MarkAllReadButton() {
   const { t } = useTranslation('notifications');

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Banner, BrandMark, Card, DetailRow, QrCode, Text } from '@/shared/components/ui';
 
 import type { Receipt } from '@/shared/transactions';
-import { useIdentifierRows, usePartyRows, usePurposeRows, type ReceiptRow } from '../lib/use-receipt-rows';
+import { useIdentifierRows, usePartyRows, usePurposeRows, type ReceiptRow } from '../hooks/use-receipt-rows';
 import { ReceiptSummary } from './receipt-summary';
 
 function Rows({ rows }: { rows: ReceiptRow[] }) {

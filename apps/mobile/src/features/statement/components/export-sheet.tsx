@@ -11,7 +11,7 @@ import { useCurrentUser } from '@/shared/session';
 
 import { useEmailStatement, useShareStatement } from '../api/queries';
 import { BOUNDED_PERIODS, isFiltered, type Period, type StatementFilters } from '../lib/filters';
-import { usePeriodLabel } from '../lib/use-period-label';
+import { usePeriodLabel } from '../hooks/use-period-label';
 
 export function ExportSheet({ filters, onClose }: { filters: StatementFilters; onClose: () => void }) {
   const { t } = useTranslation('statement');

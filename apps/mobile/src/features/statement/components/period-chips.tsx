@@ -6,7 +6,7 @@ import { ScrollView } from 'react-native';
 import { Chip } from '@/shared/components/ui';
 
 import { BOUNDED_PERIODS, type DateRange, type Period } from '../lib/filters';
-import { usePeriodLabel } from '../lib/use-period-label';
+import { usePeriodLabel } from '../hooks/use-period-label';
 import { DateRangeSheet } from './date-range-sheet';
 
 const PRESET_PERIODS = [...BOUNDED_PERIODS, 'all'] as const;

@@ -3,10 +3,10 @@ import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { GLYPH_ASSETS } from '@/services/map/map-assets';
 import { toFeatureCollection } from '@/services/map/map-geometry';
 
-import { buildBaseMapStyle } from '../map/base-map-style';
-import { buildCashPointLayers, buildPointsGeoJson } from '../map/cash-point-layers';
-import { getMapColors } from '../map/map-theme';
-import { buildUserLayers } from '../map/user-layers';
+import { buildBaseMapStyle } from '../lib/map/base-map-style';
+import { buildCashPointLayers, buildPointsGeoJson } from '../lib/map/cash-point-layers';
+import { getMapColors } from '../lib/map/map-theme';
+import { buildUserLayers } from '../lib/map/user-layers';
 import { buildCashPoint } from './cash-point-factory';
 
 const ASSET_URLS = { tilesUrl: 'pmtiles://file:///brazil.pmtiles', glyphsUrl: 'file:///{fontstack}-{range}.pbf' };

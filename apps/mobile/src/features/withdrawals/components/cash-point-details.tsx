@@ -24,7 +24,7 @@ import { useDateFormat } from '@/shared/lib/use-date-format';
 import { useCashPointActivity } from '../api/withdrawal-queries';
 import { useCashPointFormat } from '../hooks/use-cash-point-format';
 import { getOpeningStatus, type LocalTimeLookup } from '../lib/opening-hours';
-import { CATEGORY_ICONS } from './category-icons';
+import { CATEGORY_ICONS } from '../lib/category-icons';
 
 interface FactRowProps {
   icon: IconComponent;

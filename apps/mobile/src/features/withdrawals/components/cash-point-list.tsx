@@ -11,7 +11,7 @@ import { Badge, EmptyState, ListRow, Text } from '@/shared/components/ui';
 import { useCashPointFormat } from '../hooks/use-cash-point-format';
 import { calculateDistanceMeters } from '../lib/nearest-cash-points';
 import { getOpeningStatus, type LocalTimeLookup } from '../lib/opening-hours';
-import { CATEGORY_ICONS } from './category-icons';
+import { CATEGORY_ICONS } from '../lib/category-icons';
 
 /** Beyond this distance a street name alone does not say where the point is. */
 const SAME_CITY_DISTANCE_METERS = 15_000;

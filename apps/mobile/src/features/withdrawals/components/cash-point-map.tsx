@@ -8,10 +8,10 @@ import { QueryFallback } from '@/shared/components/ui';
 import { useTheme } from '@/shared/theme';
 
 import { useMapAssets } from '../api/map-queries';
-import { buildBaseMapStyle } from '../map/base-map-style';
-import { buildCashPointLayers, buildPointsGeoJson } from '../map/cash-point-layers';
-import { getMapColors } from '../map/map-theme';
-import { buildUserLayers } from '../map/user-layers';
+import { buildBaseMapStyle } from '../lib/map/base-map-style';
+import { buildCashPointLayers, buildPointsGeoJson } from '../lib/map/cash-point-layers';
+import { getMapColors } from '../lib/map/map-theme';
+import { buildUserLayers } from '../lib/map/user-layers';
 
 const CAMERA_ANIMATION_MS = 500;
 

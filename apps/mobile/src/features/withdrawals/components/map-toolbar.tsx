@@ -9,7 +9,7 @@ import { Chip, IconButton, navigateBack } from '@/shared/components/ui';
 import { useTheme } from '@/shared/theme';
 
 import type { CashPointFilter } from '../lib/cash-point-filter';
-import { CATEGORY_ICONS } from './category-icons';
+import { CATEGORY_ICONS } from '../lib/category-icons';
 
 export const MAP_TOOLBAR_HEIGHT = 56;
 

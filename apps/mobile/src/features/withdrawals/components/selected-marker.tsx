@@ -6,7 +6,7 @@ import type { MapMarker } from '@/services/map/map-service';
 import { Icon } from '@/shared/components/ui';
 import { useTheme } from '@/shared/theme';
 
-import { CATEGORY_ICONS } from './category-icons';
+import { CATEGORY_ICONS } from '../lib/category-icons';
 
 /** A circle of radius 21 that tapers to the bottom centre of a 48 by 60 box. */
 const PIN_PATH = 'M24 57.5C19 51 3 39 3 24a21 21 0 1 1 42 0c0 15-16 27-21 33.5Z';

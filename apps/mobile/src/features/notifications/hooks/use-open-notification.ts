@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useMarkRead, type Notification } from '../api/queries';
-import { getSubjectRoute } from './subjects';
+import { getSubjectRoute } from '../lib/subjects';
 
 /** Returns a function that marks a notification as read and opens its subject. */
 export function useOpenNotification(): (notification: Notification) => void {

@@ -11,7 +11,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 
 import type { IconComponent } from '@/shared/components/ui';
 
-import type { MerchantCategory } from './api/types';
+import type { MerchantCategory } from '../api/types';
 
 export const CATEGORY_ICONS: Record<MerchantCategory, IconComponent> = {
   restaurant: Utensils,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatNumericDate } from '@/shared/lib/dates';
 
-import type { Period } from './filters';
+import type { Period } from '../lib/filters';
 
 export function usePeriodLabel(): (period: Period) => string {
   const { t } = useTranslation('statement');
