@@ -1,6 +1,5 @@
 """Creates users for the seed, the simulator and the benchmarks."""
 
-import secrets
 from datetime import date
 from uuid import UUID
 
@@ -14,6 +13,7 @@ from ciranda.modules.registration import service as registration
 from ciranda.modules.registration.personal_data import PersonalData
 from ciranda.modules.registration.service import Application
 from ciranda.modules.users.models import User
+from ciranda.random_digits import generate_digits
 from ciranda.use_cases.approve_user import approve_registration
 from dev.photos import draw_identity_photos
 
@@ -27,11 +27,11 @@ def complete_cpf(base_digits: str) -> str:
 
 
 def generate_cpf() -> str:
-    return complete_cpf(f"50{secrets.randbelow(10**7):07}")
+    return complete_cpf(f"50{generate_digits(7)}")
 
 
 def generate_phone() -> str:
-    return f"+552199{secrets.randbelow(10**7):07}"
+    return f"+552199{generate_digits(7)}"
 
 
 def register_user(

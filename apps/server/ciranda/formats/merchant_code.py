@@ -1,4 +1,4 @@
-"""Merchant codes, such as `7K4-M92`, and the links that merchants' QR codes hold.
+"""Merchant codes, such as `7K4-M9H`, and the links that merchants' QR codes hold.
 
 A code is five random characters and a Luhn mod 32 check character, in Crockford's base 32. The check character
 detects every single wrong character and nearly every swap of two neighbours.
@@ -12,11 +12,10 @@ from urllib.parse import parse_qsl, urlencode
 from stdnum import luhn
 
 from ciranda.formats.br_code import format_amount
+from ciranda.formats.crockford import ALPHABET, LOOKALIKE_CHARACTERS
 from ciranda.formats.text import FormatError, normalize_text
 
-ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 CODE_LENGTH = 6
-LOOKALIKE_CHARACTERS = str.maketrans("OIL", "011")
 CODE_SHAPE_PATTERN = re.compile(rf"[0-9A-Z]{{{CODE_LENGTH}}}")
 
 APP_LINK_PREFIX = "ciranda://m/"

@@ -8,9 +8,9 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ciranda.database import Entity
+from ciranda.formats import crockford
 
-# Crockford's base 32, which has no letter that can be misread as a digit. Twelve characters are 60 bits.
-RECEIPT_CODE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
+# Twelve characters of base 32 are 60 bits.
 RECEIPT_CODE_LENGTH = 12
 
 # Queries repeat this literal: a prepared statement with a bound status cannot use the partial index.
@@ -114,7 +114,7 @@ class Direction(StrEnum):
 def generate_receipt_code() -> str:
     # The alphabet's size divides 256, so every character is equally likely.
     random_bytes = secrets.token_bytes(RECEIPT_CODE_LENGTH)
-    return "".join(RECEIPT_CODE_ALPHABET[byte % len(RECEIPT_CODE_ALPHABET)] for byte in random_bytes)
+    return "".join(crockford.ALPHABET[byte % len(crockford.ALPHABET)] for byte in random_bytes)
 
 
 class Transaction(Entity):

@@ -1,4 +1,3 @@
-import secrets
 from datetime import date, timedelta
 from uuid import UUID
 
@@ -16,6 +15,7 @@ from ciranda.formats.boleto import (
 )
 from ciranda.partners.bill_service import Bill, BillOrder, BillOutcome
 from ciranda.partners.errors import PartnerRejectedError
+from ciranda.random_digits import generate_digits
 from dev.fakes.base import FakePartner
 from dev.fakes.partner_calls import post_as_partner
 from dev.fakes.store import FakeStore
@@ -77,6 +77,6 @@ class FakeBillService(FakePartner):
         return post_as_partner("bill_service", f"/partners/bill-service/payments/{transfer_id}", outcome)
 
     def _issue_bill(self, payee_name: str, prefix: str) -> str:
-        barcode = insert_general_check_digit(f"{prefix}{secrets.randbelow(10**25):025}")
+        barcode = insert_general_check_digit(f"{prefix}{generate_digits(25)}")
         self._payee_names.put(barcode, payee_name)
         return format_boleto_line(barcode)

@@ -11,6 +11,7 @@ from werkzeug.test import TestResponse
 from ciranda.clock import Clock
 from ciranda.partners.card_issuer import CardCredentials, CardOrder, ChipPin, IssuedCard
 from ciranda.partners.errors import PartnerRejectedError
+from ciranda.random_digits import generate_digits
 from dev.fakes.base import FakePartner
 from dev.fakes.partner_calls import post_as_partner
 from dev.fakes.store import FakeStore
@@ -30,10 +31,6 @@ class FakeCard:
     cvc: str
     chip_pin: str
     is_cancelled: bool = False
-
-
-def generate_digits(digit_count: int) -> str:
-    return f"{secrets.randbelow(10**digit_count):0{digit_count}}"
 
 
 def build_reference(card_id: UUID) -> str:

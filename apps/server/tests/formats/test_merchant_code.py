@@ -2,8 +2,8 @@ import pytest
 from hypothesis import given, seed
 from hypothesis import strategies as st
 
+from ciranda.formats.crockford import ALPHABET
 from ciranda.formats.merchant_code import (
-    ALPHABET,
     InvalidMerchantCodeError,
     InvalidMerchantLinkError,
     MerchantLink,

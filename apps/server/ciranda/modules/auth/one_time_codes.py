@@ -5,7 +5,6 @@ Requests and guesses are counted in PostgreSQL, so the limits hold while Redis i
 
 import hmac
 import math
-import secrets
 from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, select
@@ -15,7 +14,9 @@ from ciranda.database import acquire_named_lock, db, lock_rows
 from ciranda.hashing import compute_keyed_digest
 from ciranda.modules.auth.errors import CodeExpiredError, CodeLimitReachedError, ResendTooSoonError, WrongCodeError
 from ciranda.modules.auth.models import OneTimeCode
+from ciranda.random_digits import generate_digits
 
+CODE_DIGIT_COUNT = 6
 CODE_LIFETIME = timedelta(minutes=5)
 RESEND_INTERVAL = timedelta(seconds=60)
 LIMIT_PERIOD = timedelta(hours=1)
@@ -28,7 +29,7 @@ def issue_code(subject: str, destination: str, ip_address: str) -> tuple[OneTime
     acquire_named_lock(f"one_time_code_ip:{ip_address}")
     require_within_limits(subject, ip_address)
 
-    code = f"{secrets.randbelow(1_000_000):06}"
+    code = generate_digits(CODE_DIGIT_COUNT)
     one_time_code = OneTimeCode(
         subject=subject, destination=destination, ip_address=ip_address, code_digest=compute_code_digest(subject, code)
     )

@@ -3,10 +3,9 @@
 import re
 
 from ciranda.context import get_settings
+from ciranda.formats.crockford import LOOKALIKE_CHARACTERS
 
 GROUP_LENGTH = 4
-# The alphabet has no I, L or O, so a reader who types one means the digit that it resembles.
-LOOKALIKE_DIGITS = str.maketrans("ILO", "110")
 
 
 def format_receipt_code(receipt_code: str) -> str:
@@ -14,7 +13,7 @@ def format_receipt_code(receipt_code: str) -> str:
 
 
 def normalize_receipt_code(text: str) -> str:
-    return re.sub(r"[^0-9A-Z]", "", text.upper()).translate(LOOKALIKE_DIGITS)
+    return re.sub(r"[^0-9A-Z]", "", text.upper()).translate(LOOKALIKE_CHARACTERS)
 
 
 def build_verification_url(receipt_code: str) -> str:

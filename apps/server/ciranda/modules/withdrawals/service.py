@@ -1,6 +1,5 @@
 """The user's side of a withdrawal code: create, read, cancel and expire."""
 
-import secrets
 from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
@@ -25,6 +24,7 @@ from ciranda.modules.withdrawals.errors import WithdrawalCodeActiveError, Withdr
 from ciranda.modules.withdrawals.limits import require_withdrawable_amount
 from ciranda.modules.withdrawals.models import IS_ACTIVE, WithdrawalCode, WithdrawalCodeStatus
 from ciranda.pagination import Page, PageRequest, fetch_page
+from ciranda.random_digits import generate_digits
 
 CODE_LIFETIME = timedelta(minutes=30)
 CODE_DIGIT_COUNT = 6
@@ -60,15 +60,12 @@ def create_withdrawal_code(user: User, *, amount_cents: int, account_id: UUID | 
     return Outcome(transaction_id=hold.debit_transaction_id, resource_id=withdrawal_code_id)
 
 
-def generate_code() -> str:
-    return f"{secrets.randbelow(10**CODE_DIGIT_COUNT):0{CODE_DIGIT_COUNT}}"
-
-
 def insert_with_unique_code(**values: Any) -> UUID:
     """Draw again on a collision, which is likely from about 1,200 active codes."""
     statement = insert(WithdrawalCode).on_conflict_do_nothing(index_elements=["code"], index_where=IS_ACTIVE)
     for _ in range(MAXIMUM_CODE_DRAW_COUNT):
-        inserted_id = db.session.scalar(statement.values(code=generate_code(), **values).returning(WithdrawalCode.id))
+        code = generate_digits(CODE_DIGIT_COUNT)
+        inserted_id = db.session.scalar(statement.values(code=code, **values).returning(WithdrawalCode.id))
         if inserted_id is not None:
             return inserted_id
     raise RuntimeError(f"no free withdrawal code after draw_count={MAXIMUM_CODE_DRAW_COUNT}")
