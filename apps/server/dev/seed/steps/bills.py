@@ -4,8 +4,8 @@ from datetime import timedelta
 
 from ciranda.context import get_current_date
 from ciranda.modules.bills import service
-from ciranda.modules.payments.partner_payments import send_partner_payment
 from dev.fakes.registry import get_fake_partners
+from dev.seed.payments import send_to_partner
 from dev.seed.people import MARINA, Person
 from dev.seed.timeline import Timeline
 
@@ -30,5 +30,4 @@ def pay_bill(person: Person, line: str) -> None:
     user = person.get_user()
     quote = service.quote_bill(user, line)
     outcome = service.pay_bill(user, quote_id=quote.id, amount_cents=quote.total_cents or 0, account_id=None)
-    if outcome.partner_transfer_id is not None:
-        send_partner_payment(outcome.partner_transfer_id, is_payer_waiting=True)
+    send_to_partner(outcome)

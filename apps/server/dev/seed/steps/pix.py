@@ -4,12 +4,12 @@ from itertools import product
 
 from ciranda.database import db
 from ciranda.formats.pix_key import PixKeyType
-from ciranda.modules.payments.partner_payments import send_partner_payment
 from ciranda.modules.pix import activity, charges, keys, refunds, salary
 from ciranda.modules.pix.charge_cancellation import cancel_charge
 from ciranda.modules.pix.models import PixCharge
 from ciranda.modules.users.service import lock_user
 from dev.fakes.pix import network
+from dev.seed.payments import send_to_partner
 from dev.seed.people import DIEGO, MARINA, ROSA, Person
 from dev.seed.timeline import HISTORY_DAY_COUNT, Timeline
 
@@ -72,8 +72,7 @@ def receive_payment(
 def refund_latest_payment(person: Person, amount_cents: int) -> None:
     user = lock_user(person.get_user().id)
     outcome = refunds.refund_payment(user, activity.list_recent_payments(user.id)[0].transaction_id, amount_cents)
-    if outcome.partner_transfer_id is not None:
-        send_partner_payment(outcome.partner_transfer_id, is_payer_waiting=True)
+    send_to_partner(outcome)
 
 
 def create_charge(person: Person, amount_cents: int | None, description: str) -> PixCharge:

@@ -4,11 +4,11 @@ from uuid import UUID, uuid4
 
 from ciranda.modules.contacts.service import list_contacts
 from ciranda.modules.contacts.sync import AddressBookEntry, sync_batch
-from ciranda.modules.payments.partner_payments import send_partner_payment
 from ciranda.modules.transfers import lookups, money_requests, pix_transfers
 from ciranda.modules.transfers.service import TransferTerms, send_to_phone
 from ciranda.pagination import PageRequest
 from dev.fakes.registry import get_fake_partners
+from dev.seed.payments import send_to_partner
 from dev.seed.people import ANA, CARLA, DIEGO, JOAO, LUANA, MARINA, PEDRO, ROSA, Person
 from dev.seed.timeline import HISTORY_DAY_COUNT, Timeline
 
@@ -54,8 +54,7 @@ def send_transfer(sender: Person, recipient: Person, amount_cents: int, note: st
 def send_pix(sender: Person, key: str, amount_cents: int, note: str | None = None) -> None:
     user = sender.get_user()
     outcome = pix_transfers.send_pix(user, lookups.look_up_text(user, key).id, TransferTerms(amount_cents, note))
-    if outcome.partner_transfer_id is not None:
-        send_partner_payment(outcome.partner_transfer_id, is_payer_waiting=True)
+    send_to_partner(outcome)
 
 
 def send_unanswered_pix(sender: Person, key: str, amount_cents: int) -> None:

@@ -1,9 +1,8 @@
 """Users in each status."""
 
-from ciranda.modules.pix import keys
 from ciranda.use_cases.approve_user import reject_registration
 from ciranda.use_cases.block_user import block_user
-from dev.fakes.pix.network import pay_pix
+from dev.fakes.pix.network import find_reusable_code, pay_pix
 from dev.seed.people import APPROVED_PEOPLE, BLOCKED_PERSON, PENDING_PERSON, REJECTED_PERSON, Person
 from dev.seed.timeline import HISTORY_DAY_COUNT, Timeline
 from dev.users import approve_user, get_registration_id, register_user
@@ -30,9 +29,7 @@ def approve_person(person: Person) -> None:
 
 def receive_opening_balance(person: Person) -> None:
     """The person sends a Pix from their account at another bank."""
-    user = person.get_user()
-    key = keys.choose_default_key(keys.list_keys(user.id))
-    pay_pix(keys.build_reusable_code(user, key.value, key.txid), person.opening_balance_cents, payer_name=person.name)
+    pay_pix(find_reusable_code(person.get_user()), person.opening_balance_cents, payer_name=person.name)
 
 
 def reject_person(person: Person, reason: str) -> None:
