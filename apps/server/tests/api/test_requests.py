@@ -3,7 +3,7 @@ import pytest
 from ciranda.context import get_current_time
 from ciranda.database import db
 from ciranda.modules.auth.device_sessions import create_device_session, issue_access_token, issue_refresh_token
-from tests.support.client import build_headers
+from tests.support.client import build_bearer_header, build_headers
 from tests.support.transfers import build_p2p_body
 from tests.support.users import PIN, create_approved_user
 
@@ -13,10 +13,6 @@ def device_session():
     device_session = create_device_session(create_approved_user().id, "Test phone")
     db.session.commit()
     return device_session
-
-
-def build_bearer_header(token):
-    return {"Authorization": f"Bearer {token}"}
 
 
 @pytest.mark.parametrize(

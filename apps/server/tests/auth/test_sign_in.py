@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.client import build_headers
-from tests.support.registration import NEW_PHONE, build_bearer_header, create_verification_token, post_sign_in
+from tests.support.client import build_bearer_header, build_headers
+from tests.support.registration import NEW_PHONE, create_verification_token, post_sign_in
 from tests.support.users import PIN, WRONG_PIN, create_approved_user, list_notification_kinds
 
 

@@ -6,16 +6,15 @@ import pytest
 
 from ciranda.partners.bill_service import BillOrder, HttpBillService
 from ciranda.partners.errors import PartnerRejectedError, PartnerUnavailableError
+from tests.support.partner_client import create_recording_client
 
 BILL_BODY = {"billId": "B1", "status": "payable", "payeeName": "Escola", "validUntil": "2027-01-12T00:00:00-03:00"}
 ORDER = BillOrder(bill_id="B1", barcode="0339", amount_cents=5_000, payer_name="Marina", payer_cpf="52998224725")
 
 
 def create_bill_service(response):
-    """Return the adapter, and the list that collects its requests."""
-    requests = []
-    transport = httpx.MockTransport(lambda request: requests.append(request) or response)
-    return HttpBillService(httpx.Client(base_url="https://bills.example", transport=transport)), requests
+    client, requests = create_recording_client(response)
+    return HttpBillService(client), requests
 
 
 def test_look_up_bill_posts_the_barcode_and_reads_the_bill():

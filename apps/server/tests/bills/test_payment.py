@@ -13,7 +13,12 @@ from dev.fakes.base import Fault
 from tests.support.bills import build_bill_payment_body, issue_bill, look_up_bill, pay_quote
 from tests.support.client import build_headers
 from tests.support.concurrency import post_in_parallel
-from tests.support.users import create_approved_user, get_main_account, list_notification_kinds, list_transactions
+from tests.support.users import (
+    create_approved_user,
+    get_balance_and_hold,
+    list_notification_kinds,
+    list_transactions,
+)
 
 
 @pytest.fixture
@@ -26,18 +31,13 @@ def quote(user):
     return look_up_bill(user, issue_bill(amount_cents=5_000)).json
 
 
-def get_balances(user):
-    account = get_main_account(user)
-    return account.balance_cents, account.held_cents
-
-
 def test_payment_debits_the_quoted_total_and_records_the_bill(user):
     line = issue_bill(3_000, date(2027, 1, 1))
 
     response = pay_quote(user, look_up_bill(user, line).json)
 
     row = list_transactions(user)[-1]
-    assert (response.json["status"], get_balances(user)) == ("completed", (6_930, 0))
+    assert (response.json["status"], get_balance_and_hold(user)) == ("completed", (6_930, 0))
     assert (row.type, row.counterparty) == ("bill", "Escola Girassol")
     assert row.details == {"bill_line": line, "due_date": "2027-01-01", "charges_cents": 70, "discount_cents": None}
 
@@ -47,13 +47,13 @@ def test_insufficient_funds_leave_the_balance_unchanged():
 
     response = pay_quote(user, look_up_bill(user, issue_bill(amount_cents=5_000)).json)
 
-    assert (response.json["code"], get_balances(user)) == ("insufficient_funds", (2_000, 0))
+    assert (response.json["code"], get_balance_and_hold(user)) == ("insufficient_funds", (2_000, 0))
 
 
 def test_bill_without_an_amount_is_paid_with_the_chosen_amount(user):
     pay_quote(user, look_up_bill(user, issue_bill(None, None)).json, amountCents=1_234)
 
-    assert get_balances(user) == (8_766, 0)
+    assert get_balance_and_hold(user) == (8_766, 0)
 
 
 def test_amount_other_than_the_quoted_total_is_refused(user, quote):
@@ -84,14 +84,14 @@ def test_paid_bill_cannot_be_paid_under_a_new_key(user, quote):
     refusal = pay_quote(user, quote).json
 
     assert (refusal["code"], refusal["details"]) == ("bill_already_paid", {"transactionId": payment["transactionId"]})
-    assert get_balances(user) == (5_000, 0)
+    assert get_balance_and_hold(user) == (5_000, 0)
 
 
 def test_processing_bill_cannot_be_paid_under_a_new_key(user, quote, partners):
     partners.bill_service.set_fault(Fault.TIMEOUT)
     pay_quote(user, quote)
 
-    assert (pay_quote(user, quote).json["code"], get_balances(user)) == ("bill_processing", (10_000, 5_000))
+    assert (pay_quote(user, quote).json["code"], get_balance_and_hold(user)) == ("bill_processing", (10_000, 5_000))
 
 
 def test_refusal_does_not_reveal_another_users_transaction(user, quote):
@@ -123,7 +123,7 @@ def test_unanswered_payment_that_succeeds_later_debits_once(user, quote, partner
 
     resend_pending_payments.delay()
 
-    assert (response.status_code, get_balances(user)) == (202, (5_000, 0))
+    assert (response.status_code, get_balance_and_hold(user)) == (202, (5_000, 0))
     assert len(partners.bill_service.orders.list_all()) == 1
 
 
@@ -135,7 +135,7 @@ def test_unanswered_payment_that_is_rejected_later_debits_nothing(user, quote, p
 
     resend_pending_payments.delay()
 
-    assert (get_balances(user), list_notification_kinds(user)) == ((10_000, 0), ["payment_failed"])
+    assert (get_balance_and_hold(user), list_notification_kinds(user)) == ((10_000, 0), ["payment_failed"])
 
 
 def test_rejected_bill_can_be_paid_again(user, quote, partners):
@@ -154,7 +154,7 @@ def test_repeated_callback_completes_a_pending_payment_once(user, quote, partner
     for _ in range(2):
         partners.bill_service.report_outcome(transfer_id, BillOutcome(status="completed", authentication_code="A1B2"))
 
-    assert (get_balances(user), list_transactions(user)[-1].external_ref) == ((5_000, 0), "A1B2")
+    assert (get_balance_and_hold(user), list_transactions(user)[-1].external_ref) == ((5_000, 0), "A1B2")
 
 
 def test_callback_for_an_unknown_payment_is_not_found(partners):

@@ -13,14 +13,13 @@ from tests.support.cards import (
     authorize_purchase,
     create_card,
     create_sub_account,
-    get_balance_and_hold,
     list_cards,
     list_purchases,
     request_authorization,
     settle_purchase,
 )
 from tests.support.concurrency import run_in_parallel
-from tests.support.users import create_approved_user, list_notification_kinds, list_transactions
+from tests.support.users import create_approved_user, get_balance_and_hold, list_notification_kinds, list_transactions
 
 
 def authorize_in_parallel(purchases):

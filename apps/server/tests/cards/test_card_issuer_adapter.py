@@ -6,6 +6,7 @@ import pytest
 
 from ciranda.partners.card_issuer import CardOrder, HttpCardIssuer
 from ciranda.partners.errors import PartnerRejectedError, PartnerUnavailableError
+from tests.support.partner_client import create_recording_client
 
 CARD_ID = UUID(int=1)
 ORDER = CardOrder(kind="virtual", holder_name="Marina Alves")
@@ -13,14 +14,7 @@ CREDENTIALS = {"number": "5555555555554444", "expiryMonth": 1, "expiryYear": 203
 
 
 def create_issuer(status_code, reply=None):
-    """Return an adapter whose every call gets this reply, and the list of the requests that it sends."""
-    requests = []
-
-    def handle_request(request):
-        requests.append(request)
-        return httpx.Response(status_code, json=reply)
-
-    client = httpx.Client(base_url="https://issuer.example", transport=httpx.MockTransport(handle_request))
+    client, requests = create_recording_client(httpx.Response(status_code, json=reply))
     return HttpCardIssuer(client), requests
 
 

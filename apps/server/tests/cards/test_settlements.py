@@ -13,7 +13,6 @@ from tests.support.cards import (
     authorize_purchase,
     create_card,
     create_sub_account,
-    get_balance_and_hold,
     get_total_shortfall_cents,
     list_cards,
     list_purchases,
@@ -21,7 +20,7 @@ from tests.support.cards import (
 )
 from tests.support.client import build_headers
 from tests.support.concurrency import run_in_parallel
-from tests.support.users import PIN, create_approved_user, list_transactions
+from tests.support.users import PIN, create_approved_user, get_balance_and_hold, list_transactions
 
 EVENT_RESOURCES = ("authorizations", "settlements", "reversals", "refunds")
 

@@ -22,11 +22,6 @@ FIELDS = {
 
 
 @pytest.fixture
-def console():
-    return sign_in_operator()
-
-
-@pytest.fixture
 def payment():
     return create_merchant_payment(create_merchant(), 5_000)
 

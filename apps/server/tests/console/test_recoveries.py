@@ -1,17 +1,10 @@
-import pytest
-
 from ciranda.console.models import AuditAction
 from ciranda.database import db
 from ciranda.modules.registration.models import ReviewStatus
 from ciranda.use_cases.approve_user import approve_registration
-from tests.support.console import get_page_text, list_audit_entries, sign_in_operator
+from tests.support.console import get_page_text, list_audit_entries
 from tests.support.registration import APPLICANT_CPF, NEW_PHONE, create_recovery, create_registration
 from tests.support.users import create_approved_user
-
-
-@pytest.fixture
-def console():
-    return sign_in_operator()
 
 
 def test_queue_marks_changed_number(console):

@@ -1,18 +1,11 @@
 import re
 
-import pytest
-
 from ciranda.console.models import AuditAction
 from ciranda.modules.users.models import UserStatus
 from tests.support.client import build_headers
 from tests.support.console import get_page_text, list_audit_entries, sign_in_operator
 from tests.support.registration import APPLICANT_CPF, NEW_PHONE, create_registration
 from tests.support.users import create_approved_user
-
-
-@pytest.fixture
-def console():
-    return sign_in_operator()
 
 
 def get_path(registration):

@@ -2,14 +2,9 @@ import pytest
 
 from ciranda.console.models import AuditAction
 from ciranda.modules.users.models import UserStatus
-from tests.support.console import get_page_text, list_audit_entries, sign_in_operator
+from tests.support.console import get_page_text, list_audit_entries
 from tests.support.ledger import create_hold
 from tests.support.users import create_approved_user, create_user, get_main_account
-
-
-@pytest.fixture
-def console():
-    return sign_in_operator()
 
 
 @pytest.mark.parametrize(

@@ -18,14 +18,14 @@ from ciranda.modules.payments.tasks import resend_pending_payments
 from ciranda.modules.withdrawals.models import WithdrawalCode
 from dev.fakes.base import Fault
 from dev.fakes.card_issuer import build_purchase, send_issuer_event
-from dev.fakes.pix.network import deposit_salary, post_callback, settle_pix
+from dev.fakes.pix.network import deposit_salary, find_reusable_code, post_callback, settle_pix
 from dev.fakes.registry import get_fake_partners
 from tests.support.bills import build_bill_payment_body, issue_bill, look_up_bill
 from tests.support.cards import create_card, create_sub_account
 from tests.support.client import build_headers
 from tests.support.merchants import create_merchant, get_merchant_balance_cents, refund_merchant_payment
 from tests.support.peer_support import build_share_body, create_request
-from tests.support.pix import create_pix_user, get_reusable_code
+from tests.support.pix import create_pix_user
 from tests.support.transfers import EXTERNAL_KEY, build_lookup_payment, build_p2p_body
 from tests.support.users import PIN, create_approved_user, get_main_account, list_transactions
 from tests.support.withdrawals import confirm_withdrawal
@@ -87,7 +87,7 @@ class BankMachine(RuleBasedStateMachine):
 
     @rule(target=received_payments, amount_cents=amounts)
     def receive_pix(self, amount_cents):
-        pix = settle_pix(get_reusable_code(self.user), amount_cents)
+        pix = settle_pix(find_reusable_code(self.user), amount_cents)
         post_callback([pix, pix])
         post_callback([pix])
         self.move("outside", "main", amount_cents)

@@ -2,11 +2,11 @@ import signal
 
 import pytest
 
-from dev.fakes.pix.network import build_callback_body, settle_pix
+from dev.fakes.pix.network import build_callback_body, find_reusable_code, settle_pix
 from dev.periodic_tasks import run_periodic_tasks
 from tests.conftest import START_TIME
 from tests.support.client import build_headers
-from tests.support.pix import create_pix_user, get_reusable_code
+from tests.support.pix import create_pix_user
 from tests.support.processes import build_environment, run_gunicorn, run_redis
 from tests.support.transfers import EXTERNAL_KEY, build_lookup_payment
 from tests.support.users import create_approved_user, get_main_account
@@ -34,7 +34,7 @@ def test_signed_in_user_can_pay(server, partners):
 
 def test_received_pix_is_credited_once(server):
     user = create_pix_user()
-    pix = settle_pix(get_reusable_code(user), 4_800)
+    pix = settle_pix(find_reusable_code(user), 4_800)
 
     server.post("/partners/pix/callback/pix", json=build_callback_body([pix])).raise_for_status()
     run_periodic_tasks()

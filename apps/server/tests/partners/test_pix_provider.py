@@ -18,6 +18,7 @@ from ciranda.partners.pix.contract import (
     ReceivedPix,
 )
 from ciranda.partners.pix.http_provider import HttpPixProvider
+from tests.support.partner_client import create_recording_client
 
 END_TO_END_ID = "E60746948202701101230aB3dE6gH9jK"
 RESOURCE_ID = UUID("0198c0de-0000-7000-8000-000000000001")
@@ -26,14 +27,7 @@ REFUND_BODY = {"id": RESOURCE_ID.hex, "rtrId": "D60746948202701101300aB3dE6gH9jK
 
 
 def build_client(responses, auth=None):
-    requests = []
-
-    def handle_request(request):
-        requests.append(httpx.Request(request.method, request.url, headers=request.headers, content=request.read()))
-        return responses.pop(0)
-
-    transport = httpx.MockTransport(handle_request)
-    return httpx.Client(base_url="https://pix.example.com/api", transport=transport, auth=auth), requests
+    return create_recording_client(*responses, base_url="https://pix.example.com/api", auth=auth)
 
 
 def build_provider(*responses):

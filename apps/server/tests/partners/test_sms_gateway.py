@@ -6,18 +6,13 @@ import pytest
 
 from ciranda.partners.errors import PartnerRejectedError, PartnerUnavailableError
 from ciranda.partners.sms import HttpSmsGateway
+from tests.support.partner_client import create_recording_client
 
 MESSAGE_ID = UUID(int=7)
 
 
 def send_sms(response):
-    requests = []
-
-    def handle_request(request):
-        requests.append(request)
-        return response
-
-    client = httpx.Client(base_url="https://sms.example", transport=httpx.MockTransport(handle_request))
+    client, requests = create_recording_client(response)
     HttpSmsGateway(client).send_sms(MESSAGE_ID, "+5521998761234", "Olá")
     return requests[0]
 

@@ -14,14 +14,13 @@ from ciranda.modules.pix.models import ChargeStatus
 from ciranda.modules.users.models import UserStatus
 from ciranda.partners.errors import PartnerUnavailableError
 from dev.fakes.base import Fault
-from dev.fakes.pix.network import pay_pix, post_callback, settle_pix
+from dev.fakes.pix.network import find_reusable_code, pay_pix, post_callback, settle_pix
 from tests.support.concurrency import run_in_parallel
 from tests.support.pix import (
     create_charge,
     create_key,
     create_pix_user,
     get_default_key,
-    get_reusable_code,
     receive_pix,
 )
 from tests.support.users import get_main_account, list_notification_kinds, list_transactions
@@ -38,7 +37,7 @@ def post_callbacks(payments):
 def test_callback_credits_main_account_and_names_payer():
     user = create_pix_user()
 
-    pix = pay_pix(get_reusable_code(user), 4_800, payer_name="João Pereira", message="Almoço")
+    pix = pay_pix(find_reusable_code(user), 4_800, payer_name="João Pereira", message="Almoço")
 
     [row] = list_transactions(user)
     assert (row.type, row.amount_cents, row.counterparty, row.note) == ("pix_in", 4_800, "João Pereira", "Almoço")
@@ -48,7 +47,7 @@ def test_callback_credits_main_account_and_names_payer():
 def test_credit_reaches_open_app_and_notifies(live_events):
     user = create_pix_user()
 
-    pay_pix(get_reusable_code(user), 4_800)
+    pay_pix(find_reusable_code(user), 4_800)
 
     assert live_events.get_topics(user) == {"pix", "accounts", "transactions", "notifications"}
     assert list_notification_kinds(user) == ["pix_received"]
@@ -56,7 +55,7 @@ def test_credit_reaches_open_app_and_notifies(live_events):
 
 def test_callback_for_payment_unknown_to_partner_credits_nothing(partners):
     user = create_pix_user()
-    pix = settle_pix(get_reusable_code(user), 4_800)
+    pix = settle_pix(find_reusable_code(user), 4_800)
     partners.pix.received_payments.delete(pix.end_to_end_id)
 
     assert post_callback([pix]) == 200
@@ -65,7 +64,7 @@ def test_callback_for_payment_unknown_to_partner_credits_nothing(partners):
 
 def test_amount_comes_from_partner_and_not_from_callback():
     user = create_pix_user()
-    pix = settle_pix(get_reusable_code(user), 100)
+    pix = settle_pix(find_reusable_code(user), 100)
 
     post_callback([replace(pix, amount_cents=900_000)])
 
@@ -75,7 +74,7 @@ def test_amount_comes_from_partner_and_not_from_callback():
 @pytest.mark.parametrize("refunds", [{"id": "A1"}, [{"id": "A1"}]], ids=["object", "list"])
 def test_callback_accepts_either_shape_of_refunds(client, refunds):
     user = create_pix_user()
-    pix = settle_pix(get_reusable_code(user), 100)
+    pix = settle_pix(find_reusable_code(user), 100)
 
     client.post("/partners/pix/callback/pix", json={"pix": [{"endToEndId": pix.end_to_end_id, "devolucoes": refunds}]})
 
@@ -87,7 +86,7 @@ def test_callback_refuses_malformed_end_to_end_id(client):
 
 
 def test_callback_asks_for_retry_while_partner_is_unavailable(partners):
-    pix = settle_pix(get_reusable_code(create_pix_user()), 100)
+    pix = settle_pix(find_reusable_code(create_pix_user()), 100)
     partners.pix.set_fault(Fault.TIMEOUT)
 
     assert post_callback([pix]) == 503
@@ -95,7 +94,7 @@ def test_callback_asks_for_retry_while_partner_is_unavailable(partners):
 
 def test_200_duplicated_shuffled_parallel_callbacks_credit_each_payment_once():
     user = create_pix_user()
-    payments = [settle_pix(get_reusable_code(user), amount_cents) for amount_cents in range(1, 21)]
+    payments = [settle_pix(find_reusable_code(user), amount_cents) for amount_cents in range(1, 21)]
     callbacks = Random(5).sample(payments * 10, k=200)
 
     status_codes = run_in_parallel([partial(post_callbacks, callbacks[index::10]) for index in range(10)])
@@ -107,7 +106,7 @@ def test_200_duplicated_shuffled_parallel_callbacks_credit_each_payment_once():
 
 def test_callback_racing_reconciliation_credits_once():
     user = create_pix_user()
-    payments = [settle_pix(get_reusable_code(user), 100) for _ in range(10)]
+    payments = [settle_pix(find_reusable_code(user), 100) for _ in range(10)]
 
     run_in_parallel([partial(post_callback, payments), tasks.reconcile_recent_payments.run])
 
@@ -128,7 +127,7 @@ def test_reconciliation_covers_outage_of_any_length(clock):
     user = create_pix_user()
     tasks.reconcile_recent_payments.delay()
     clock.advance(hours=1)
-    settle_pix(get_reusable_code(user), 100)
+    settle_pix(find_reusable_code(user), 100)
     clock.advance(days=3)
 
     tasks.reconcile_recent_payments.delay()
@@ -138,7 +137,7 @@ def test_reconciliation_covers_outage_of_any_length(clock):
 
 def test_reconciliation_returns_to_payment_that_failed(clock, monkeypatch):
     user = create_pix_user()
-    settle_pix(get_reusable_code(user), 100)
+    settle_pix(find_reusable_code(user), 100)
     clock.advance(hours=1)
     with monkeypatch.context() as patch:
         patch.setattr(receiving, "credit_payment", Mock(side_effect=RuntimeError))
@@ -151,7 +150,7 @@ def test_reconciliation_returns_to_payment_that_failed(clock, monkeypatch):
 
 def test_payment_without_key_is_matched_by_txid(partners):
     user = create_pix_user()
-    pix = settle_pix(get_reusable_code(user), 100)
+    pix = settle_pix(find_reusable_code(user), 100)
     partners.pix.received_payments.put(pix.end_to_end_id, replace(pix, key=None))
 
     post_callback([pix])
@@ -195,7 +194,7 @@ def test_payment_to_inactive_user_is_returned(partners, status):
     user.status = status
     db.session.commit()
 
-    pay_pix(get_reusable_code(user), 700)
+    pay_pix(find_reusable_code(user), 700)
 
     assert (list_returned_amounts(partners), list_transactions(user)) == ([700], [])
 
@@ -204,7 +203,7 @@ def test_returned_payment_is_not_credited_after_unblocking():
     user = create_pix_user()
     user.status = UserStatus.BLOCKED
     db.session.commit()
-    pix = pay_pix(get_reusable_code(user), 700)
+    pix = pay_pix(find_reusable_code(user), 700)
     user.status = UserStatus.APPROVED
     db.session.commit()
 

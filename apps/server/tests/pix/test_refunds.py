@@ -7,7 +7,7 @@ from dev.fakes.pix.network import decide_pending_orders
 from tests.support.client import build_headers
 from tests.support.concurrency import post_in_parallel
 from tests.support.pix import create_pix_user, receive_pix
-from tests.support.users import PIN, WRONG_PIN, get_main_account, list_transactions
+from tests.support.users import PIN, WRONG_PIN, get_balance_and_hold, get_main_account, list_transactions
 
 
 def post_refund(client, user, transaction, amount_cents, pin=PIN):
@@ -91,8 +91,7 @@ def test_callback_resolves_pending_refund(client, partners, status, expected_cen
 
     decide_pending_orders(status)
 
-    account = get_main_account(user)
-    assert (account.balance_cents, account.held_cents) == (expected_cents, 0)
+    assert get_balance_and_hold(user) == (expected_cents, 0)
 
 
 def test_refund_whose_reply_was_lost_is_sent_once(client, partners, clock):

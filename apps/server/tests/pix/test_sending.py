@@ -9,7 +9,7 @@ from ciranda.modules.pix.sending import PIX_TRANSFER_CHANNEL
 from ciranda.partners.pix.contract import OutgoingPix, PixStatus
 from dev.fakes.partner_calls import post_as_partner
 from dev.fakes.pix.network import decide_pending_orders
-from tests.support.users import create_approved_user, get_main_account
+from tests.support.users import create_approved_user, get_balance_and_hold, get_main_account
 
 OUTCOME_PATH = "/partners/pix/transfer-outcomes"
 
@@ -35,8 +35,7 @@ def test_outcome_event_resolves_transfer(partners, status, expected_cents):
 
     decide_pending_orders(status)
 
-    account = get_main_account(user)
-    assert (account.balance_cents, account.held_cents) == (expected_cents, 0)
+    assert get_balance_and_hold(user) == (expected_cents, 0)
 
 
 def test_second_outcome_event_changes_nothing(partners):

@@ -3,12 +3,11 @@ import pytest
 from ciranda.database import db
 from ciranda.modules.users.models import User
 from ciranda.use_cases.approve_user import reject_registration
-from tests.support.client import build_headers
+from tests.support.client import build_bearer_header, build_headers
 from tests.support.registration import (
     APPLICANT_CPF,
     NEW_PHONE,
     build_application_form,
-    build_bearer_header,
     build_upload,
     create_registration,
     create_verification_token,

@@ -71,10 +71,5 @@ def list_purchases(client, user, card):
     return client.get(f"/cards/{card.id}/purchases", headers=build_headers(user)).json["items"]
 
 
-def get_balance_and_hold(user):
-    account = get_main_account(user)
-    return account.balance_cents, account.held_cents
-
-
 def get_total_shortfall_cents():
     return -compute_available_cents(SystemAccount.CARD_SHORTFALL.id)

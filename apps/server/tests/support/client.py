@@ -18,11 +18,14 @@ class IsolatedClient(FlaskClient):
         return response
 
 
+def build_bearer_header(token):
+    return {"Authorization": f"Bearer {token}"}
+
+
 def build_headers(user, idempotency_key=None):
     """Sign `user` in on a new device. Pass the same headers again to repeat a request with the same key."""
     device_session = create_device_session(user.id, "Test phone")
     db.session.commit()
-    return {
-        "Authorization": f"Bearer {issue_access_token(device_session)}",
-        "Idempotency-Key": idempotency_key or str(uuid4()),
+    return build_bearer_header(issue_access_token(device_session)) | {
+        "Idempotency-Key": idempotency_key or str(uuid4())
     }

@@ -27,10 +27,6 @@ def get_default_key(user):
     return keys.choose_default_key(keys.list_keys(user.id))
 
 
-def get_reusable_code(user):
-    return find_reusable_code(user)
-
-
 def create_charge(user, amount_cents=None, description=None):
     charge = charges.store_charge(user, charges.prepare_charge(user, charges.ChargeTerms(amount_cents, description)))
     db.session.commit()
@@ -39,6 +35,6 @@ def create_charge(user, amount_cents=None, description=None):
 
 def receive_pix(user, amount_cents, payer_name="João Pereira"):
     """Pay the user's reusable code from another bank, and return the statement row."""
-    pix = settle_pix(get_reusable_code(user), amount_cents, payer_name=payer_name)
+    pix = settle_pix(find_reusable_code(user), amount_cents, payer_name=payer_name)
     confirm_announced_payment(pix.end_to_end_id)
     return list_transactions(user)[-1]

@@ -77,7 +77,3 @@ def create_recovery(phone, cpf):
 def post_sign_in(phone, pin=PIN, device_name="Galaxy A15"):
     body = {"verificationToken": create_verification_token(phone), "pin": pin, "deviceName": device_name}
     return current_app.test_client().post("/auth/pin", json=body)
-
-
-def build_bearer_header(token):
-    return {"Authorization": f"Bearer {token}"}

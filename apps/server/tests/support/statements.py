@@ -4,9 +4,8 @@ from ciranda import ledger
 from ciranda.database import db
 from ciranda.ledger.models import AccountKind, Transaction, TransactionType
 from ciranda.modules.accounts.service import open_account
+from tests.support.ledger import SETTLEMENT_ACCOUNT_ID
 from tests.support.users import get_main_account
-
-SETTLEMENT_ACCOUNT_ID = ledger.SystemAccount.PIX_SETTLEMENT.id
 
 
 def record_transfer(write_transfer, **instruction_fields):

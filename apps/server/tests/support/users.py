@@ -4,7 +4,6 @@ from datetime import date
 from itertools import count
 
 from sqlalchemy import select
-from stdnum.br import cpf
 
 from ciranda import ledger
 from ciranda.database import db
@@ -14,6 +13,7 @@ from ciranda.modules.accounts import service as accounts
 from ciranda.modules.notifications.models import Notification
 from ciranda.modules.users.models import User, UserStatus
 from ciranda.modules.users.pin import set_pin_hash
+from dev.users import complete_cpf
 
 PIN = "271828"
 WRONG_PIN = "314159"
@@ -31,8 +31,7 @@ user_numbers = count(1)
 
 
 def build_cpf(number):
-    base_digits = f"{400_000_000 + number}"
-    return next(filter(cpf.is_valid, (f"{base_digits}{check_digits:02}" for check_digits in range(100))))
+    return complete_cpf(f"{400_000_000 + number}")
 
 
 def create_user(status, balance_cents=0, **overrides):
@@ -80,6 +79,12 @@ def get_main_account(user):
     account = accounts.get_main_account(user.id)
     db.session.refresh(account)
     return account
+
+
+def get_balance_and_hold(user):
+    """Return `(balance_cents, held_cents)` of the main account."""
+    account = get_main_account(user)
+    return account.balance_cents, account.held_cents
 
 
 def list_transactions(user):

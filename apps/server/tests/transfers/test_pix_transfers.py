@@ -18,7 +18,13 @@ from tests.support.transfers import (
     post_lookup,
     post_pix,
 )
-from tests.support.users import create_approved_user, get_main_account, list_notification_kinds, list_transactions
+from tests.support.users import (
+    create_approved_user,
+    get_balance_and_hold,
+    get_main_account,
+    list_notification_kinds,
+    list_transactions,
+)
 
 
 @pytest.fixture
@@ -41,15 +47,10 @@ def send_with_fault(partners, sender, post_transfer):
     return send_transfer
 
 
-def get_balance_and_held(user):
-    account = get_main_account(user)
-    return account.balance_cents, account.held_cents
-
-
 def test_pix_to_a_key_debits_the_sender(sender):
     response = post_pix(sender, 3_000)
 
-    assert (response.json["status"], get_balance_and_held(sender)) == ("completed", (7_000, 0))
+    assert (response.json["status"], get_balance_and_hold(sender)) == ("completed", (7_000, 0))
 
 
 def test_statement_row_masks_the_key_and_has_the_end_to_end_id(sender):
@@ -135,7 +136,7 @@ def test_lookup_pays_once_under_parallel_keys(sender):
 
     post_in_parallel([("/pix/transfers", body, build_headers(sender)) for _ in range(3)])
 
-    assert get_balance_and_held(sender) == (7_000, 0)
+    assert get_balance_and_hold(sender) == (7_000, 0)
 
 
 def test_lookup_of_another_user_is_not_found(post_transfer):
@@ -145,7 +146,7 @@ def test_lookup_of_another_user_is_not_found(post_transfer):
 def test_timeout_leaves_the_funds_held(sender, send_with_fault):
     response = send_with_fault(Fault.TIMEOUT)
 
-    assert (response.status_code, get_balance_and_held(sender)) == (202, (10_000, 3_000))
+    assert (response.status_code, get_balance_and_hold(sender)) == (202, (10_000, 3_000))
 
 
 @pytest.mark.parametrize("fault", [Fault.TIMEOUT, Fault.LOST_REPLY])
@@ -157,7 +158,7 @@ def test_unanswered_pix_that_succeeds_later_debits_once(partners, clock, sender,
         clock.advance(minutes=10)
         resend_pending_payments.delay()
 
-    assert (get_balance_and_held(sender), len(partners.pix.orders.list_all())) == ((7_000, 0), 1)
+    assert (get_balance_and_hold(sender), len(partners.pix.orders.list_all())) == ((7_000, 0), 1)
     assert list_notification_kinds(sender) == ["payment_completed"]
 
 
@@ -168,7 +169,7 @@ def test_unanswered_pix_that_is_rejected_later_debits_nothing(partners, clock, s
 
     resend_pending_payments.delay()
 
-    assert get_balance_and_held(sender) == (10_000, 0)
+    assert get_balance_and_hold(sender) == (10_000, 0)
     assert list_notification_kinds(sender) == ["payment_failed"]
 
 
@@ -178,7 +179,7 @@ def test_webhook_resolves_a_pending_pix(partners, sender):
 
     decide_pending_orders(PixStatus.COMPLETED)
 
-    assert get_balance_and_held(sender) == (7_000, 0)
+    assert get_balance_and_hold(sender) == (7_000, 0)
 
 
 def test_rejected_pix_can_be_sent_again_with_the_same_lookup(partners, sender, post_transfer):

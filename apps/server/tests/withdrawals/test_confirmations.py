@@ -3,7 +3,13 @@ import pytest
 from ciranda.database import db
 from ciranda.modules.users.models import UserStatus
 from tests.support.client import build_headers
-from tests.support.users import build_cpf, create_approved_user, get_main_account, list_transactions
+from tests.support.users import (
+    build_cpf,
+    create_approved_user,
+    get_balance_and_hold,
+    get_main_account,
+    list_transactions,
+)
 from tests.support.withdrawals import (
     CONFIRMATION_REFERENCE,
     confirm_withdrawal,
@@ -37,9 +43,8 @@ def get_activity(client, user, cash_point_id):
 def test_confirmation_debits_the_account(user, withdrawal_code):
     response = confirm_withdrawal(user, withdrawal_code)
 
-    account = get_main_account(user)
     assert (response.status_code, withdrawal_code.status) == (200, "used")
-    assert (account.balance_cents, account.held_cents) == (6_000, 0)
+    assert get_balance_and_hold(user) == (6_000, 0)
 
 
 def test_confirmation_names_the_cash_point_in_the_statement(user, withdrawal_code):
