@@ -10,6 +10,7 @@ from ciranda.modules.withdrawals.errors import WithdrawalNotDisputableError
 from ciranda.modules.withdrawals.tasks import resend_disputes
 from ciranda.partners.cash_network import DisputeClaim, HttpCashNetwork
 from dev.fakes.base import Fault
+from tests.support.partner_client import create_recording_client
 from tests.support.users import create_approved_user, list_notification_kinds
 from tests.support.withdrawals import CONFIRMATION_REFERENCE, create_completed_withdrawal, create_withdrawal_code
 
@@ -90,10 +91,9 @@ def test_later_rejection_is_notified_once(user, partners):
 
 
 def test_http_adapter_puts_the_claim_under_the_dispute_id():
-    requests = []
-    transport = httpx.MockTransport(lambda request: requests.append(request) or httpx.Response(204))
+    client, requests = create_recording_client(httpx.Response(204))
 
-    HttpCashNetwork(httpx.Client(base_url="https://cash.example", transport=transport)).open_dispute(UUID(int=7), CLAIM)
+    HttpCashNetwork(client).open_dispute(UUID(int=7), CLAIM)
 
     assert (requests[0].method, requests[0].url.path) == ("PUT", f"/disputes/{UUID(int=7)}")
     assert json.loads(requests[0].content) == {
