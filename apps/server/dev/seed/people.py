@@ -6,9 +6,7 @@ from ciranda.ledger.models import Account
 from ciranda.modules.accounts import service as accounts
 from ciranda.modules.users.models import User
 from ciranda.modules.users.service import find_user_by_phone
-from dev.users import TEST_PIN, complete_cpf
-
-__all__ = ["TEST_PIN"]
+from dev.users import complete_cpf
 
 
 @dataclass(frozen=True)

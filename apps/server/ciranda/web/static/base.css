@@ -92,9 +92,6 @@ textarea {
 .text-success {
   color: var(--success);
 }
-.text-danger {
-  color: var(--danger);
-}
 .text-center {
   text-align: center;
 }
