@@ -149,7 +149,17 @@ def test_card_cannot_be_activated_before_it_ships(client):
     assert activate_card(client, user, create_physical_card(user)).status_code == 409
 
 
-def test_replacement_keeps_the_account_and_limit_and_cancels_the_old_card(client):
+def test_replacement_cancels_the_old_card(client):
+    user = create_approved_user()
+    account = create_sub_account(user)
+    old_card = create_card(user, account, monthly_limit_cents=10_000)
+
+    client.post(f"/cards/{old_card.id}/replacement", json={}, headers=build_headers(user))
+
+    assert old_card.status == "cancelled"
+
+
+def test_replacement_keeps_the_account_and_limit(client):
     user = create_approved_user()
     account = create_sub_account(user)
     old_card = create_card(user, account, monthly_limit_cents=10_000)
@@ -157,7 +167,6 @@ def test_replacement_keeps_the_account_and_limit_and_cancels_the_old_card(client
     client.post(f"/cards/{old_card.id}/replacement", json={}, headers=build_headers(user))
 
     [card] = list_cards(client, user)
-    assert old_card.status == "cancelled"
     assert (card["status"], card["accountId"], card["monthlyLimitCents"]) == ("active", str(account.id), 10_000)
 
 

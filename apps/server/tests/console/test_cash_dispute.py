@@ -21,11 +21,16 @@ def thread():
     return create_thread(user, subject=ChatSubject.CASH_NOT_DISPENSED, transaction_id=withdrawal_code.transaction_id)
 
 
-def test_dispute_is_sent_to_network_and_audited(agent, thread):
+def test_dispute_is_sent_to_network(agent, thread):
     response = agent.post(f"/console/chat/{thread.id}/dispute")
 
     assert "Contestação Com a rede de saque" in get_page_text(response)
     assert find_dispute(thread.transaction_id).sent_at is not None
+
+
+def test_dispute_is_audited(agent, thread):
+    agent.post(f"/console/chat/{thread.id}/dispute")
+
     assert len(list_audit_entries(AuditAction.CASH_DISPUTE_OPENED)) == 1
 
 

@@ -121,12 +121,19 @@ def test_blank_reply_is_refused(agent):
     assert "Escreva a resposta." in get_page_text(response)
 
 
-def test_resolve_closes_thread_and_is_audited(agent):
+def test_resolve_closes_thread(agent):
     thread = create_thread(create_approved_user())
 
     agent.post(f"/console/chat/{thread.id}/resolve", seen_sequence_number=1)
 
     assert thread.status is ChatThreadStatus.RESOLVED
+
+
+def test_resolve_is_audited(agent):
+    thread = create_thread(create_approved_user())
+
+    agent.post(f"/console/chat/{thread.id}/resolve", seen_sequence_number=1)
+
     assert [entry.subject_id for entry in list_audit_entries(AuditAction.CHAT_THREAD_RESOLVED)] == [thread.id]
 
 

@@ -50,7 +50,7 @@ def test_create_refuses_duplicate_email(run_command):
     assert "already exists" in run_command(*build_create_arguments(email=EMAIL.upper())).output
 
 
-def test_deactivate_ends_session_and_refuses_sign_in(run_command):
+def test_deactivate_ends_session(run_command):
     operator = create_operator()
     console = ConsoleClient()
     console.sign_in(operator)
@@ -58,6 +58,15 @@ def test_deactivate_ends_session_and_refuses_sign_in(run_command):
     run_command("deactivate", operator.email)
 
     assert console.get("/console/audit").request.path == "/console/sign-in"
+
+
+def test_deactivated_operator_cannot_sign_in(run_command):
+    operator = create_operator()
+    console = ConsoleClient()
+    console.sign_in(operator)
+
+    run_command("deactivate", operator.email)
+
     assert console.sign_in(operator).status_code == 401
 
 

@@ -33,13 +33,21 @@ def test_photo_view_is_audited(console):
     assert [entry.subject_id for entry in list_audit_entries(AuditAction.DOCUMENT_VIEWED)] == [recovery.id]
 
 
-def test_approve_changes_phone_and_is_audited(console):
+def test_approve_changes_phone(console):
     user = create_approved_user()
     recovery = create_recovery(NEW_PHONE, user.cpf)
 
     console.post(f"/console/recoveries/{recovery.id}/approve")
 
     assert user.phone == NEW_PHONE
+
+
+def test_approve_is_audited(console):
+    user = create_approved_user()
+    recovery = create_recovery(NEW_PHONE, user.cpf)
+
+    console.post(f"/console/recoveries/{recovery.id}/approve")
+
     assert len(list_audit_entries(AuditAction.RECOVERY_APPROVED)) == 1
 
 

@@ -27,12 +27,19 @@ def test_page_shows_typed_data(console):
     assert "Largo do Pelourinho, 12 Centro · Salvador, BA CEP 40026-010" in text
 
 
-def test_photo_view_is_audited_and_not_cached(console):
+def test_photo_is_not_cached(console):
     registration = create_registration()
 
     response = console.get(f"{get_path(registration)}/photos/{registration.selfie_id}")
 
     assert (response.mimetype, response.headers["Cache-Control"]) == ("image/jpeg", "no-store")
+
+
+def test_photo_view_is_audited(console):
+    registration = create_registration()
+
+    console.get(f"{get_path(registration)}/photos/{registration.selfie_id}")
+
     assert [entry.summary for entry in list_audit_entries(AuditAction.DOCUMENT_VIEWED)] == [
         "Cadastro de Rosa Nunes: selfie"
     ]
@@ -46,12 +53,19 @@ def test_photo_of_another_registration_is_not_found(console):
     assert response.status_code == 404
 
 
-def test_approve_approves_user_and_is_audited(console):
+def test_approve_approves_user(console):
     registration = create_registration()
 
     console.post(f"{get_path(registration)}/approve")
 
     assert registration.user.status is UserStatus.APPROVED
+
+
+def test_approve_is_audited(console):
+    registration = create_registration()
+
+    console.post(f"{get_path(registration)}/approve")
+
     assert len(list_audit_entries(AuditAction.REGISTRATION_APPROVED)) == 1
 
 
@@ -112,11 +126,19 @@ def test_recycled_number_requires_confirmation(console):
     assert holder.is_phone_attached
 
 
-def test_confirmed_recycled_number_is_detached_and_audited(console):
+def test_confirmed_recycled_number_is_detached(console):
     holder = create_approved_user(phone=NEW_PHONE)
     registration = create_registration(isRecycledNumber="true")
 
     console.post(f"{get_path(registration)}/approve", detach_user_id=holder.id)
 
     assert (holder.is_phone_attached, registration.user.is_phone_attached) == (False, True)
+
+
+def test_phone_detachment_is_audited(console):
+    holder = create_approved_user(phone=NEW_PHONE)
+    registration = create_registration(isRecycledNumber="true")
+
+    console.post(f"{get_path(registration)}/approve", detach_user_id=holder.id)
+
     assert [entry.subject_id for entry in list_audit_entries(AuditAction.PHONE_DETACHED)] == [holder.id]

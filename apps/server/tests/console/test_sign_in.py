@@ -16,12 +16,19 @@ def fail_sign_in(operator, attempt_count):
         ConsoleClient().sign_in(operator, password="wrong password")
 
 
-def test_sign_in_opens_console_and_is_audited():
+def test_sign_in_opens_console():
     operator = create_operator()
 
     response = ConsoleClient().sign_in(operator)
 
     assert "Helena Prado" in response.text
+
+
+def test_sign_in_is_audited():
+    operator = create_operator()
+
+    ConsoleClient().sign_in(operator)
+
     assert [entry.operator_id for entry in list_audit_entries(AuditAction.OPERATOR_SIGNED_IN)] == [operator.id]
 
 

@@ -47,12 +47,19 @@ def test_page_view_is_audited(console):
     assert [entry.subject_id for entry in list_audit_entries(AuditAction.USER_VIEWED)] == [user.id]
 
 
-def test_block_sets_status_and_audits_reason(console):
+def test_block_sets_status(console):
     user = create_approved_user()
 
     console.post(f"/console/users/{user.id}/block", reason="Suspeita de fraude")
 
     assert user.status is UserStatus.BLOCKED
+
+
+def test_block_audits_reason(console):
+    user = create_approved_user()
+
+    console.post(f"/console/users/{user.id}/block", reason="Suspeita de fraude")
+
     assert list_audit_entries(AuditAction.USER_BLOCKED)[0].summary == "Marina Alves: Suspeita de fraude"
 
 

@@ -25,11 +25,17 @@ def recover_account(user, phone):
     db.session.commit()
 
 
-def test_approval_registers_random_key_and_opens_salary_account():
+def test_approval_registers_random_key():
     user = approve_registration(create_registration().id)
     db.session.commit()
 
     assert get_default_key(user).type is PixKeyType.EVP
+
+
+def test_approval_opens_salary_account():
+    user = approve_registration(create_registration().id)
+    db.session.commit()
+
     assert get_salary_account(user.id).branch == "0001"
 
 

@@ -44,12 +44,19 @@ def test_callback_credits_main_account_and_names_payer():
     assert (row.external_ref, row.counterparty_tax_id[:4]) == (pix.end_to_end_id, "***.")
 
 
-def test_credit_reaches_open_app_and_notifies(live_events):
+def test_credit_publishes_refetch_topics(live_events):
     user = create_pix_user()
 
     pay_pix(find_reusable_code(user), 4_800)
 
     assert live_events.get_topics(user) == {"pix", "accounts", "transactions", "notifications"}
+
+
+def test_credit_notifies_recipient():
+    user = create_pix_user()
+
+    pay_pix(find_reusable_code(user), 4_800)
+
     assert list_notification_kinds(user) == ["pix_received"]
 
 

@@ -62,10 +62,15 @@ def test_repeated_key_creates_one_request(client, requester, payer, post_request
     assert len(list_awaiting(client, payer)) == 1
 
 
-def test_payment_moves_the_requested_amount_and_tells_the_requester(client, requester, payer, path):
+def test_payment_moves_the_requested_amount(client, requester, payer, path):
     post_action(client, payer, path, "pay")
 
     assert get_main_account(requester).balance_cents == 3_000
+
+
+def test_payment_notifies_the_requester(client, requester, payer, path):
+    post_action(client, payer, path, "pay")
+
     assert list_notification_kinds(requester) == ["money_request_paid"]
 
 

@@ -33,6 +33,11 @@ def test_dispute_is_sent_to_the_cash_network(user, partners):
     dispute = open_dispute(create_completed_withdrawal(user))
 
     assert (dispute.status, partners.cash_network.disputes.find(dispute.id)) == ("open", CLAIM)
+
+
+def test_dispute_notifies_the_user(user):
+    open_dispute(create_completed_withdrawal(user))
+
     assert list_notification_kinds(user)[-1] == "withdrawal_dispute_opened"
 
 
