@@ -1,4 +1,4 @@
-"""Writes the rows of users' statements, and tells their apps."""
+"""Writes the rows of users' statements, and publishes their refetch events."""
 
 from typing import Any
 from uuid import UUID

@@ -10,7 +10,7 @@ from ciranda.modules.accounts.service import list_accounts
 from ciranda.modules.auth.device_sessions import revoke_all_device_sessions
 from ciranda.modules.cards.service import cancel_cards
 from ciranda.modules.cards.shortfalls import sum_shortfalls
-from ciranda.modules.contacts.service import delete_contacts_of
+from ciranda.modules.contacts.service import delete_user_contacts
 from ciranda.modules.notifications.alerts import send_mail
 from ciranda.modules.peer_support.obligations import get_open_request_cents, sum_lent_cents, sum_owed_cents
 from ciranda.modules.pix.keys import remove_keys
@@ -69,6 +69,6 @@ def close_account(user_id: UUID, pin: str) -> None:
 def cancel_services(user: User) -> None:
     withdraw_pending_registration(user.id)
     cancel_open_money_requests(user.id)
-    delete_contacts_of(user.id)
+    delete_user_contacts(user.id)
     cancel_cards(user.id)
     remove_keys(user.id)

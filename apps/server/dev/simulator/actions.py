@@ -29,7 +29,7 @@ class SimulatorRequest(RequestModel):
 
 
 class SimulatorError(Exception):
-    """A request that cannot be played. The page shows the message."""
+    """A request that cannot be simulated. The page shows the message."""
 
 
 def action(path: str, method: str = "POST") -> Callable[[View], View]:

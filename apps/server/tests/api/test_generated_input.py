@@ -17,7 +17,7 @@ from tests.support.users import PIN
 SCHEMA = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 PARTNER_NAMES = {"bill-service": "bill_service", "card-issuer": "card_issuer", "cash-network": "cash_network"}
-BAD_VALUES = [
+INVALID_VALUES = [
     None,
     [[]],
     {"a": "\x00"},
@@ -57,10 +57,10 @@ def send_case(client, user, case, query, body):
 
 
 def list_variants(query, body):
-    """Return the input as generated, and then with each field replaced by each bad value."""
+    """Return the input as generated, and then with each field replaced by each invalid value."""
     variants = [(query, body)]
-    variants += [(query | {name: value}, body) for name in query for value in BAD_VALUES]
-    variants += [(query, body | {name: value}) for name in body or () for value in BAD_VALUES]
+    variants += [(query | {name: value}, body) for name in query for value in INVALID_VALUES]
+    variants += [(query, body | {name: value}) for name in body or () for value in INVALID_VALUES]
     return variants if body is None else [*variants, (query, DEEP_JSON)]
 
 

@@ -67,7 +67,7 @@ def test_wrong_email_code_is_refused_with_422(client, partners):
     assert (response.status_code, response.json["code"]) == (422, "wrong_email_code")
 
 
-def test_replaced_email_is_told(client, partners):
+def test_replaced_email_is_notified(client, partners):
     verify_email(client, partners, create_approved_user(email="old@example.com"))
 
     assert [mail.subject for mail in partners.mail.list_messages("old@example.com")] == [

@@ -167,8 +167,8 @@ def test_callback_refuses_an_unsigned_request(client):
 
 def test_task_deletes_only_expired_quotes(user, quote, clock):
     clock.advance(minutes=15)
-    fresh_quote = look_up_bill(user, quote["line"]).json
+    new_quote = look_up_bill(user, quote["line"]).json
 
     delete_expired_quotes.delay()
 
-    assert [str(quote_id) for quote_id in db.session.scalars(select(BillQuote.id))] == [fresh_quote["id"]]
+    assert [str(quote_id) for quote_id in db.session.scalars(select(BillQuote.id))] == [new_quote["id"]]

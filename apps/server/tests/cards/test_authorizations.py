@@ -77,7 +77,7 @@ def test_card_spends_only_from_its_own_account():
     assert request_authorization(card, 1_001) == "insufficient_funds"
 
 
-def test_declined_purchase_leaves_a_notice_and_a_row(client):
+def test_declined_purchase_leaves_a_notification_and_a_row(client):
     user = create_approved_user(balance_cents=50_000)
     card = create_card(user, monthly_limit_cents=10_000)
 

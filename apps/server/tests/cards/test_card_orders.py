@@ -191,7 +191,7 @@ def test_cancellation_reaches_the_issuer_after_an_outage(client, partners):
     assert partners.card_issuer.get_card(card.issuer_reference).is_cancelled
 
 
-def test_cancellation_that_overtakes_its_order_is_sent_again(app, partners, monkeypatch):
+def test_cancellation_that_arrives_before_its_order_is_resent(app, partners, monkeypatch):
     user = create_approved_user()
     card = service.request_card(user, get_main_account(user).id, "Marina Alves")
     card.status = CardStatus.CANCELLED

@@ -34,7 +34,7 @@ def test_dispute_is_audited(agent, thread):
     assert len(list_audit_entries(AuditAction.CASH_DISPUTE_OPENED)) == 1
 
 
-def test_second_agent_to_dispute_is_told(agent, thread):
+def test_second_dispute_shows_a_conflict_message(agent, thread):
     agent.post(f"/console/chat/{thread.id}/dispute")
 
     response = sign_in_operator(OperatorRole.AGENT).post(f"/console/chat/{thread.id}/dispute")

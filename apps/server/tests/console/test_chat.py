@@ -137,7 +137,7 @@ def test_resolve_is_audited(agent):
     assert [entry.subject_id for entry in list_audit_entries(AuditAction.CHAT_THREAD_RESOLVED)] == [thread.id]
 
 
-def test_second_agent_to_resolve_is_told(agent):
+def test_second_resolution_shows_a_conflict_message(agent):
     thread = create_thread(create_approved_user())
     resolve_thread(thread)
 

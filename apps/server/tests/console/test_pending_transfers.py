@@ -84,7 +84,7 @@ def test_written_answer_needs_its_evidence(console, payer, path):
     assert get_main_account(payer).held_cents == 3_000
 
 
-def test_second_operator_is_told_that_it_was_resolved(console, path):
+def test_second_decision_shows_that_it_was_resolved(console, path):
     console.post(path, status="completed", evidence="Protocolo 42")
 
     response = sign_in_operator().post(path, status="failed", evidence="Protocolo 43")

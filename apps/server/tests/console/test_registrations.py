@@ -86,7 +86,7 @@ def test_reject_requires_reason(console):
     assert registration.user.status is UserStatus.PENDING_REVIEW
 
 
-def test_second_operator_is_told_who_decided(console):
+def test_second_decision_shows_who_decided(console):
     path = get_path(create_registration())
     second_console = sign_in_operator(name="Tiago Reis")
     second_console.get(path)

@@ -17,7 +17,7 @@ from dev.factory import create_app_with_fakes
 from dev.settings import DevelopmentSettings
 from tests.support.clock import FrozenClock
 
-# Each step is the moment just before or after a function of the payment path.
+# Each step is the point just before or after a function of the payment path.
 STEPS = {
     "pin_verified": (service, "verify_pin", "after"),
     "hold_written": (ledger, "create_hold", "after"),
@@ -50,14 +50,14 @@ def inject_requested_fault(step_name):
         FAULTS[source["FAULT"]]()
 
 
-def instrument_step(step_name, module, function_name, moment):
+def instrument_step(step_name, module, function_name, phase):
     function = getattr(module, function_name)
 
     def call_with_fault(*args, **kwargs):
-        if moment == "before":
+        if phase == "before":
             inject_requested_fault(step_name)
         result = function(*args, **kwargs)
-        if moment == "after":
+        if phase == "after":
             inject_requested_fault(step_name)
         return result
 

@@ -55,7 +55,7 @@ class BankMachine(RuleBasedStateMachine):
         orders = self.partners.pix.orders.list_all() + self.partners.bill_service.orders.list_all()
         return sum(order.amount_cents for order in orders)
 
-    def post_twice(self, path, body=None, user=None):
+    def post_with_replay(self, path, body=None, user=None):
         headers = build_headers(user or self.user)
         first, second = (current_app.test_client().post(path, json=body, headers=headers) for _ in range(2))
         assert second.json == first.json
@@ -64,23 +64,23 @@ class BankMachine(RuleBasedStateMachine):
     def can_spend(self, amount_cents):
         return amount_cents <= self.cents["main"] - self.cents["held"]
 
-    def pay(self, path, body, amount_cents, destination):
+    def post_payment(self, path, body, amount_cents, destination):
         """Return the payment, or None when the model and the server agree that funds are short."""
-        response = self.post_twice(path, body)
+        response = self.post_with_replay(path, body)
         if not self.can_spend(amount_cents):
             assert response.json["code"] == "insufficient_funds"
             return None
         assert response.status_code in (200, 202)
-        self.move("main", destination, amount_cents)
+        self.move_cents("main", destination, amount_cents)
         return response.json
 
-    def move(self, source, destination, amount_cents):
+    def move_cents(self, source, destination, amount_cents):
         self.cents[source] -= amount_cents
         self.cents[destination] += amount_cents
 
     def pay_through_partner(self, partner, fault, path, body, amount_cents):
         partner.set_fault(fault)
-        self.pay(path, body, amount_cents, "partner")
+        self.post_payment(path, body, amount_cents, "partner")
         partner.set_fault(Fault.NONE)
         get_dependencies().clock.advance(seconds=15)
         resend_pending_payments.delay()
@@ -90,7 +90,7 @@ class BankMachine(RuleBasedStateMachine):
         pix = settle_pix(find_reusable_code(self.user), amount_cents)
         post_callback([pix, pix])
         post_callback([pix])
-        self.move("outside", "main", amount_cents)
+        self.move_cents("outside", "main", amount_cents)
         return list_transactions(self.user)[-1].id, amount_cents
 
     @rule(payment=consumes(received_payments), fault=partner_faults)
@@ -104,11 +104,11 @@ class BankMachine(RuleBasedStateMachine):
         event_id = uuid4().hex
         for _ in range(2):
             deposit_salary(self.user.id, amount_cents, event_id=event_id)
-        self.move("outside", "salary", amount_cents)
+        self.move_cents("outside", "salary", amount_cents)
 
     @rule(amount_cents=amounts)
     def send_to_friend(self, amount_cents):
-        self.pay("/p2p", build_p2p_body(self.friend, amount_cents), amount_cents, "friend")
+        self.post_payment("/p2p", build_p2p_body(self.friend, amount_cents), amount_cents, "friend")
 
     @rule(amount_cents=amounts, fault=partner_faults)
     def send_pix(self, amount_cents, fault):
@@ -127,30 +127,30 @@ class BankMachine(RuleBasedStateMachine):
             "destinationAccountId": self.sub_account.id,
             "amountCents": amount_cents,
         }
-        self.pay("/accounts/transfers", body, amount_cents, "sub_account")
+        self.post_payment("/accounts/transfers", body, amount_cents, "sub_account")
 
     @rule(target=merchant_payments, amount_cents=amounts)
     def pay_merchant(self, amount_cents):
         body = {"amountCents": amount_cents, "pin": PIN, "isRepeatConfirmed": True}
-        payment = self.pay(f"/merchants/{self.merchant.code}/pay", body, amount_cents, "merchant")
+        payment = self.post_payment(f"/merchants/{self.merchant.code}/pay", body, amount_cents, "merchant")
         return (payment["resourceId"], amount_cents) if payment else multiple()
 
     @rule(payment=consumes(merchant_payments))
     def refund_half_of_merchant_payment(self, payment):
         payment_id, amount_cents = payment
         refund_merchant_payment(get_payment(payment_id), amount_cents // 2)
-        self.move("merchant", "main", amount_cents // 2)
+        self.move_cents("merchant", "main", amount_cents // 2)
 
     @rule(is_confirmed=st.booleans())
     def withdraw_cash(self, is_confirmed):
-        payment = self.pay("/withdrawals", {"amountCents": 2_000, "pin": PIN}, 2_000, "outside")
+        payment = self.post_payment("/withdrawals", {"amountCents": 2_000, "pin": PIN}, 2_000, "outside")
         if payment and is_confirmed:
             withdrawal_code = db.session.get_one(WithdrawalCode, payment["resourceId"])
             for _ in range(2):
                 confirm_withdrawal(self.user, withdrawal_code, reference=payment["resourceId"])
         elif payment:
-            self.post_twice(f"/withdrawals/{payment['resourceId']}/cancel")
-            self.move("outside", "main", 2_000)
+            self.post_with_replay(f"/withdrawals/{payment['resourceId']}/cancel")
+            self.move_cents("outside", "main", 2_000)
 
     @rule(target=card_purchases, amount_cents=amounts)
     def authorize_card_purchase(self, amount_cents):
@@ -168,19 +168,19 @@ class BankMachine(RuleBasedStateMachine):
             send_issuer_event(event, purchase)
         self.cents["held"] -= purchase["amountCents"]
         if event == "settlements":
-            self.move("main", "outside", purchase["amountCents"])
+            self.move_cents("main", "outside", purchase["amountCents"])
 
     @rule(target=support_shares, amount_cents=amounts)
-    def give_support(self, amount_cents):
+    def create_support_share(self, amount_cents):
         request = create_request()
-        payment = self.pay("/support/shares", build_share_body(request, amount_cents), amount_cents, "escrow")
+        payment = self.post_payment("/support/shares", build_share_body(request, amount_cents), amount_cents, "escrow")
         return (request, amount_cents) if payment else multiple()
 
     @rule(share=consumes(support_shares))
     def cancel_supported_request(self, share):
         request, amount_cents = share
-        self.post_twice(f"/support/requests/{request.id}/cancel", user=request.requester)
-        self.move("escrow", "main", amount_cents)
+        self.post_with_replay(f"/support/requests/{request.id}/cancel", user=request.requester)
+        self.move_cents("escrow", "main", amount_cents)
 
     @invariant()
     def check_balances(self):

@@ -67,7 +67,7 @@ def test_merchant_balance_is_derived_and_not_stored():
     assert (merchant_account.balance_cents, ledger.compute_available_cents(merchant_account.id)) == (0, 1_500)
 
 
-def test_transfer_tells_both_owners_to_refetch(live_events):
+def test_transfer_publishes_a_refetch_to_both_owners(live_events):
     sender, recipient = create_approved_user(5_000), create_approved_user()
 
     ledger.post_transfer(build_instruction(get_main_account(sender).id, get_main_account(recipient).id, 1_000))

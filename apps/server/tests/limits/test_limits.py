@@ -44,7 +44,7 @@ def test_whole_daily_limit_can_be_sent(sender, recipient):
     assert post_p2p(sender, recipient, 500_000).status_code == 200
 
 
-def test_refusal_says_what_is_left_and_when_it_resets(sender, recipient):
+def test_refusal_has_the_remaining_amount_and_the_reset_time(sender, recipient):
     post_p2p(sender, recipient, 450_000)
 
     refusal = post_pix(sender, 50_001).json
@@ -148,7 +148,7 @@ def test_setting_the_current_value_cancels_a_pending_increase(client, clock, sen
     assert get_day_limit(client, sender)["limitCents"] == 500_000
 
 
-def test_user_is_told_once_when_the_increase_applies(client, clock, sender):
+def test_user_is_notified_once_when_the_increase_applies(client, clock, sender):
     patch_limit(client, sender, 800_000, pin=PIN)
     clock.advance(hours=24)
 

@@ -80,9 +80,9 @@ def test_untrusted_certificate_is_refused(smtp_server):
         send_statement(smtp_server.port)
 
 
-def test_silent_server_times_out():
-    with socket.create_server((HOST, 0)) as silent_socket, pytest.raises(PartnerUnavailableError):
-        send_statement(silent_socket.getsockname()[1], timeout_seconds=0.05)
+def test_unresponsive_server_times_out():
+    with socket.create_server((HOST, 0)) as unresponsive_socket, pytest.raises(PartnerUnavailableError):
+        send_statement(unresponsive_socket.getsockname()[1], timeout_seconds=0.05)
 
 
 @pytest.mark.usefixtures("trusted_authority")

@@ -8,7 +8,7 @@ from ciranda.modules.contacts.models import Contact
 from ciranda.modules.peer_support.savings import set_savings_rate
 from tests.support.client import build_headers
 from tests.support.database import capture_statements
-from tests.support.peer_support import add_share, collect_on, create_active_request, create_request, pay_off
+from tests.support.peer_support import add_share, create_active_request, create_request, pay_off, run_collection
 from tests.support.users import create_approved_user, credit_account, get_main_account
 
 
@@ -117,8 +117,8 @@ def test_target_rate_is_capped_at_four_times_the_savings_yield(get_json):
 
 def test_portfolio_sums_given_returned_and_late(get_json):
     _request, supporters = create_active_request(installment_count=2)
-    collect_on(date(2027, 2, 11))
-    collect_on(date(2027, 3, 12))
+    run_collection(date(2027, 2, 11))
+    run_collection(date(2027, 3, 12))
 
     portfolio = get_json("/support/portfolio", supporters[0])
 
@@ -148,7 +148,7 @@ def test_share_shows_its_part_of_each_installment(get_json):
 
 def test_paid_off_share_is_compared_with_savings_only_until_the_payoff(get_json):
     request, supporters = create_active_request()
-    collect_on(date(2027, 2, 11))
+    run_collection(date(2027, 2, 11))
     credit_account(get_main_account(request.requester), 2_000)
     pay_off(request)
 

@@ -16,10 +16,10 @@ from tests.support.ledger import SETTLEMENT_ACCOUNT_ID, build_instruction
 from tests.support.peer_support import (
     add_share,
     build_share_body,
-    collect_on,
     create_active_request,
     create_request,
     pay_off,
+    run_collection,
 )
 from tests.support.users import PIN, create_approved_user, credit_account, get_main_account, list_notification_kinds
 
@@ -29,7 +29,7 @@ FIRST_DUE_DATE = date(2027, 2, 11)
 ONE_DAY = timedelta(days=1)
 
 
-def spend_all_but(user, remaining_cents):
+def reduce_balance_to(user, remaining_cents):
     account = get_main_account(user)
     ledger.post_transfer(build_instruction(account.id, SETTLEMENT_ACCOUNT_ID, account.balance_cents - remaining_cents))
     db.session.commit()
@@ -55,7 +55,7 @@ def post_payoff(client, request, amount_cents):
 def test_installment_is_debited_on_its_due_date(collection_date, expected_cents):
     request, _supporters = create_active_request()
 
-    collect_on(collection_date)
+    run_collection(collection_date)
 
     assert get_main_account(request.requester).balance_cents == expected_cents
 
@@ -63,7 +63,7 @@ def test_installment_is_debited_on_its_due_date(collection_date, expected_cents)
 def test_installment_is_split_among_the_supporters_to_the_centavo():
     _request, supporters = create_active_request()
 
-    collect_on(FIRST_DUE_DATE)
+    run_collection(FIRST_DUE_DATE)
 
     assert list_balances(supporters) == [2_837, 2_837, 2_837, 945]
 
@@ -85,7 +85,7 @@ def test_share_paid_from_the_salary_account_returns_to_the_main_account(client):
 def test_payment_notifies_both_sides():
     request, supporters = create_active_request()
 
-    collect_on(FIRST_DUE_DATE)
+    run_collection(FIRST_DUE_DATE)
 
     assert list_notification_kinds(request.requester)[-1] == "support_installment_paid"
     assert list_notification_kinds(supporters[0])[-1] == "support_repayment_received"
@@ -105,9 +105,9 @@ def test_salary_account_covers_the_rest_only_with_consent(allows_salary_debit, e
     request, _supporters = create_active_request(allows_salary_debit=allows_salary_debit)
     salary_account = open_account(AccountKind.SALARY, owner_id=request.requester_id)
     credit_account(salary_account, 20_000)
-    spend_all_but(request.requester, 4_000)
+    reduce_balance_to(request.requester, 4_000)
 
-    collect_on(FIRST_DUE_DATE)
+    run_collection(FIRST_DUE_DATE)
 
     assert salary_account.balance_cents == expected_salary_cents
 
@@ -117,19 +117,19 @@ def test_salary_account_covers_the_rest_only_with_consent(allows_salary_debit, e
 )
 def test_request_becomes_late_the_day_after_a_missed_due_date(collection_date, expected_status):
     request, _supporters = create_active_request()
-    spend_all_but(request.requester, INSTALLMENT_CENTS - 1)
+    reduce_balance_to(request.requester, INSTALLMENT_CENTS - 1)
 
-    collect_on(collection_date)
+    run_collection(collection_date)
 
     assert request.status == expected_status
 
 
 def test_hourly_retries_notify_the_requester_once():
     request, _supporters = create_active_request()
-    spend_all_but(request.requester, 0)
+    reduce_balance_to(request.requester, 0)
 
     for _ in range(3):
-        collect_on(FIRST_DUE_DATE)
+        run_collection(FIRST_DUE_DATE)
 
     assert list_notification_kinds(request.requester).count("support_debit_failed") == 1
 
@@ -137,11 +137,11 @@ def test_hourly_retries_notify_the_requester_once():
 @pytest.mark.parametrize(("paid_count", "expected_status"), [(1, "late"), (2, "active")])
 def test_request_is_active_again_only_when_all_arrears_are_paid(paid_count, expected_status):
     request, _supporters = create_active_request()
-    spend_all_but(request.requester, 0)
-    collect_on(date(2027, 3, 12))
+    reduce_balance_to(request.requester, 0)
+    run_collection(date(2027, 3, 12))
     credit_account(get_main_account(request.requester), paid_count * INSTALLMENT_CENTS)
 
-    collect_on(date(2027, 3, 13))
+    run_collection(date(2027, 3, 13))
 
     assert request.status == expected_status
 
@@ -151,7 +151,7 @@ def test_blocked_requester_is_neither_debited_nor_late():
     block_user(request.requester_id, "Em análise")
     db.session.commit()
 
-    collect_on(FIRST_DUE_DATE + ONE_DAY)
+    run_collection(FIRST_DUE_DATE + ONE_DAY)
 
     assert (request.status, get_main_account(request.requester).balance_cents) == ("active", 100_000)
 
@@ -171,21 +171,21 @@ def test_installment_paid_in_advance_is_not_debited_again(client):
     request, _supporters = create_active_request()
     post_installment(client, request, 1)
 
-    collect_on(FIRST_DUE_DATE)
+    run_collection(FIRST_DUE_DATE)
 
     assert get_main_account(request.requester).balance_cents == 100_000 - INSTALLMENT_CENTS
 
 
 def test_pay_now_is_refused_when_the_installment_was_debited_meanwhile(client):
     request, _supporters = create_active_request()
-    collect_on(FIRST_DUE_DATE)
+    run_collection(FIRST_DUE_DATE)
 
     assert post_installment(client, request, 1).json["code"] == "support_repayment_changed"
 
 
 def test_payoff_charges_no_future_interest(client):
     request, supporters = create_active_request()
-    collect_on(FIRST_DUE_DATE)
+    run_collection(FIRST_DUE_DATE)
     credit_account(get_main_account(request.requester), 2_000)
 
     post_payoff(client, request, 92_544)
@@ -221,17 +221,17 @@ def test_payoff_of_another_amount_leaves_the_schedule_unchanged(client):
 
 def test_request_runs_24_months_with_one_late_payment():
     request, supporters = create_active_request(installment_count=24)
-    spend_all_but(request.requester, 0)
+    reduce_balance_to(request.requester, 0)
     statuses = []
 
     for installment in list(request.installments):
         payment_date = installment.due_date
         if installment.number == 7:
             payment_date += 10 * ONE_DAY
-            collect_on(installment.due_date + ONE_DAY)
+            run_collection(installment.due_date + ONE_DAY)
             statuses.append(request.status)
         credit_account(get_main_account(request.requester), installment.amount_cents)
-        collect_on(payment_date)
+        run_collection(payment_date)
         statuses.append(request.status)
 
     assert statuses == ["active"] * 6 + ["late"] + ["active"] * 17 + ["repaid"]

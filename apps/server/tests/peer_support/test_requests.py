@@ -9,7 +9,7 @@ from ciranda.use_cases.block_user import block_user
 from tests.support.client import build_headers
 from tests.support.concurrency import post_in_parallel
 from tests.support.database import capture_statements
-from tests.support.peer_support import add_share, collect_on, create_active_request, create_request, pay_off
+from tests.support.peer_support import add_share, create_active_request, create_request, pay_off, run_collection
 from tests.support.users import (
     PIN,
     WRONG_PIN,
@@ -44,7 +44,7 @@ def repay_request_on_time(requester):
 
 def repay_request_late(requester):
     request, _supporters = create_active_request(requester, installment_count=1)
-    collect_on(date(2027, 2, 12))
+    run_collection(date(2027, 2, 12))
     credit_account(get_main_account(requester), 2_000)
     pay_off(request)
 

@@ -64,10 +64,14 @@ def test_no_centavo_is_created_or_lost(share_cents, monthly_rate, installment_co
     schedule = build_schedule(sum(share_cents), monthly_rate, installment_count, CREDIT_DATE)
     paid_cents = [installment.amount_cents for installment in schedule[:paid_count]]
     payoff_cents = [installment.principal_cents for installment in schedule[paid_count:]]
-    nothing_returned = [0] * len(share_cents)
+    initial_returned_cents = [0] * len(share_cents)
 
-    splits = split_installments([item.amount_cents for item in schedule], share_cents, nothing_returned)[:paid_count]
-    splits += split_installments(payoff_cents, share_cents, list(map(sum, zip(nothing_returned, *splits, strict=True))))
+    splits = split_installments([item.amount_cents for item in schedule], share_cents, initial_returned_cents)[
+        :paid_count
+    ]
+    splits += split_installments(
+        payoff_cents, share_cents, list(map(sum, zip(initial_returned_cents, *splits, strict=True)))
+    )
 
     assert [sum(parts) for parts in splits] == paid_cents + payoff_cents
     assert list(map(sum, zip(*splits, strict=True))) == apportion_cents(sum(paid_cents + payoff_cents), share_cents)

@@ -103,7 +103,7 @@ def test_detached_number_signs_in_to_the_new_account():
     assert post_sign_in(old_user.phone).json["user"]["id"] == str(registration.user_id)
 
 
-def test_old_account_is_told_that_its_number_was_detached():
+def test_old_account_is_notified_that_its_number_was_detached():
     old_user = create_approved_user()
 
     approve_registration(create_registration(old_user.phone, isRecycledNumber="true").id, detach_phone=True)

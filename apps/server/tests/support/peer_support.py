@@ -48,7 +48,7 @@ def build_share_body(request, amount_cents):
     return {"requestId": str(request.id), "amountCents": amount_cents, "pin": PIN}
 
 
-def collect_on(business_date):
+def run_collection(business_date):
     """Move the clock to the start of `business_date` and run the hourly collection."""
     get_dependencies().clock.set_time(get_start_of_day(business_date))
     collect_installments.delay()

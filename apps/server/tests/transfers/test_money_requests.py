@@ -32,7 +32,7 @@ def post_action(client, user, path, action):
     return client.post(f"{path}/{action}", json={"pin": PIN}, headers=build_headers(user))
 
 
-def list_awaiting(client, user):
+def list_awaiting_requests(client, user):
     return client.get("/money-requests?awaiting=true", headers=build_headers(user)).json["items"]
 
 
@@ -50,7 +50,7 @@ def test_each_party_sees_the_other(client, requester, payer, path):
 
 
 def test_request_awaits_only_its_payer(client, requester, payer, path):
-    assert [len(list_awaiting(client, user)) for user in (requester, payer)] == [0, 1]
+    assert [len(list_awaiting_requests(client, user)) for user in (requester, payer)] == [0, 1]
 
 
 def test_repeated_key_creates_one_request(client, requester, payer, post_request):
@@ -59,7 +59,7 @@ def test_repeated_key_creates_one_request(client, requester, payer, post_request
     post_request(headers)
     post_request(headers)
 
-    assert len(list_awaiting(client, payer)) == 1
+    assert len(list_awaiting_requests(client, payer)) == 1
 
 
 def test_payment_moves_the_requested_amount(client, requester, payer, path):
@@ -85,10 +85,10 @@ def test_refused_payment_leaves_the_request_open(client, payer, path):
 
     refusal = post_action(client, payer, path, "pay")
 
-    assert (refusal.json["code"], len(list_awaiting(client, payer))) == ("day_limit_exceeded", 1)
+    assert (refusal.json["code"], len(list_awaiting_requests(client, payer))) == ("day_limit_exceeded", 1)
 
 
-def test_declined_request_tells_the_requester(client, requester, payer, path):
+def test_declined_request_notifies_the_requester(client, requester, payer, path):
     post_action(client, payer, path, "decline")
 
     assert list_notification_kinds(requester) == ["money_request_declined"]
@@ -104,7 +104,7 @@ def test_request_expires_after_seven_days(client, clock, payer, path):
     clock.advance(days=7)
 
     assert post_action(client, payer, path, "pay").json["code"] == "money_request_expired"
-    assert list_awaiting(client, payer) == []
+    assert list_awaiting_requests(client, payer) == []
 
 
 @pytest.mark.parametrize("action", ["pay", "decline"])

@@ -102,7 +102,7 @@ def test_overdue_code_does_not_block_a_new_one(client, clock):
     assert request_code(client, user, 4_000).status_code == 200
 
 
-def test_colliding_code_is_drawn_again(monkeypatch):
+def test_colliding_code_is_regenerated(monkeypatch):
     monkeypatch.setattr(service, "generate_digits", Mock(side_effect=["111111", "111111", "222222"]))
 
     codes = [create_withdrawal_code(create_approved_user(balance_cents=4_000)).code for _ in range(2)]

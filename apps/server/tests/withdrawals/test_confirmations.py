@@ -54,7 +54,7 @@ def test_confirmation_names_the_cash_point_in_the_statement(user, withdrawal_cod
     assert (row.status, row.counterparty, row.external_ref) == ("completed", "Mercado Jatobá", "NSU-7")
 
 
-def test_confirmation_tells_the_open_app(user, withdrawal_code, live_events):
+def test_confirmation_publishes_a_refetch(user, withdrawal_code, live_events):
     confirm_withdrawal(user, withdrawal_code)
 
     assert live_events.get_topics(user) == {"withdrawals", "accounts", "transactions", "notifications"}

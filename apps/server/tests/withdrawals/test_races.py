@@ -24,11 +24,11 @@ def user():
 
 @pytest.fixture
 def build_confirmer(partners, user):
-    def build(withdrawal_code, **overrides):
+    def build_call(withdrawal_code, **overrides):
         confirmation = build_confirmation(user, withdrawal_code, **overrides)
         return partial(partners.cash_network.confirm_withdrawal, **confirmation)
 
-    return build
+    return build_call
 
 
 def count_status_codes(responses):

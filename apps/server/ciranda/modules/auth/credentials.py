@@ -35,7 +35,7 @@ def consume_email_code(user: User, code: str) -> str:
 
 
 def set_email(user: User, email: str | None) -> None:
-    """Tell the previous address, which stops receiving security alerts."""
+    """Notify the previous address, which stops receiving security alerts."""
     if user.email is not None:
         send_mail(user, user.email, "email_removed")
     user.email = email

@@ -138,7 +138,7 @@ def build_statement_entry(quote: BillQuote) -> ledger.StatementEntry:
 
 
 def apply_outcome(transfer_id: UUID, outcome: BillOutcome) -> None:
-    """Apply the bill service's callback. Its signature gives it no say over another partner's payments."""
+    """Apply the bill service's callback. Its signature does not authorise it to resolve another partner's payments."""
     if db.session.scalar(select(BillPayment.id).filter_by(transfer_id=transfer_id)) is None:
         raise NotFoundError(f"no bill payment has transfer_id={transfer_id}")
     resolve_partner_payment(transfer_id, convert_to_decision(outcome))

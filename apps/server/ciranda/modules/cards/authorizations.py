@@ -8,7 +8,7 @@ from ciranda.context import get_current_time
 from ciranda.database import db
 from ciranda.live_events import Topic, publish_refetch
 from ciranda.modules.cards.models import CardPurchase, CardStatus, DeclineReason, PurchaseStatus
-from ciranda.modules.cards.notices import notify_decline, notify_purchase
+from ciranda.modules.cards.notifications import notify_decline, notify_purchase
 from ciranda.modules.cards.purchases import (
     PurchaseEvent,
     apply_event,

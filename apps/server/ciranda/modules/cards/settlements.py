@@ -7,7 +7,7 @@ from ciranda.database import db
 from ciranda.ledger import SystemAccount
 from ciranda.ledger.models import TransactionType
 from ciranda.modules.cards.models import CardPurchase, CardRefund, PurchaseStatus
-from ciranda.modules.cards.notices import notify_purchase
+from ciranda.modules.cards.notifications import notify_purchase
 from ciranda.modules.cards.purchases import (
     PurchaseEvent,
     apply_event,

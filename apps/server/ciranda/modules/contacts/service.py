@@ -49,6 +49,6 @@ def add_paid_contact(owner_id: UUID, paid_user: User) -> None:
     db.session.connection().execute(UPSERT_PAID_CONTACT, values)
 
 
-def delete_contacts_of(user_id: UUID) -> None:
+def delete_user_contacts(user_id: UUID) -> None:
     db.session.execute(delete(Contact).where(Contact.owner_id == user_id))
     db.session.execute(delete(ContactSync).where(ContactSync.user_id == user_id))

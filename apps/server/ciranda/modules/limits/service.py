@@ -1,4 +1,4 @@
-"""Changes to a limit. An increase waits, so that a robber who forces the PIN out of someone gains nothing from it."""
+"""Changes to a limit. An increase waits, so that a PIN obtained by coercion cannot raise a limit at once."""
 
 from datetime import timedelta
 from uuid import UUID

@@ -59,9 +59,9 @@ def list_directory(
         matches = matches.where(Merchant.category == category)
 
     favorites = list_favorites(user_id, matches)
-    recents = list_recently_paid(user_id, exclude_merchants(matches, favorites))
-    others = exclude_merchants(matches, favorites + recents)
-    page = fetch_page(others, (Merchant.sort_name, Merchant.id), page_request, is_descending=False)
+    recents = list_recently_paid_merchants(user_id, exclude_merchants(matches, favorites))
+    other_merchants = exclude_merchants(matches, favorites + recents)
+    page = fetch_page(other_merchants, (Merchant.sort_name, Merchant.id), page_request, is_descending=False)
 
     leading_sections = {DirectorySection.FAVORITE: favorites, DirectorySection.RECENT: recents}
     sections = (leading_sections if page_request.cursor is None else {}) | {DirectorySection.OTHER: page.items}
@@ -86,7 +86,7 @@ def list_favorites(user_id: UUID, matches: Select[Merchant]) -> list[Merchant]:
     return list(db.session.scalars(statement.order_by(Merchant.sort_name)))
 
 
-def list_recently_paid(user_id: UUID, matches: Select[Merchant]) -> list[Merchant]:
+def list_recently_paid_merchants(user_id: UUID, matches: Select[Merchant]) -> list[Merchant]:
     statement = (
         matches.join(MerchantPayment)
         .where(MerchantPayment.payer_id == user_id, MerchantPayment.created_at > get_current_time() - RECENT_PERIOD)

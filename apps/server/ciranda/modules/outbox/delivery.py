@@ -30,13 +30,13 @@ def deliver_message(message_id: UUID) -> None:
         send_message(message)
     except PartnerRejectedError as error:
         logger.warning("message_id=%s failed: %s", message_id, error)
-        finish_message(message, MessageStatus.FAILED)
+        finalize_message(message, MessageStatus.FAILED)
     except PartnerUnavailableError as error:
         logger.warning("message_id=%s was not sent at attempt_count=%s: %s", message_id, message.attempt_count, error)
         if message.attempt_count >= MAXIMUM_ATTEMPT_COUNT:
-            finish_message(message, MessageStatus.FAILED)
+            finalize_message(message, MessageStatus.FAILED)
     else:
-        finish_message(message, MessageStatus.SENT)
+        finalize_message(message, MessageStatus.SENT)
 
 
 def claim_attempt(message_id: UUID) -> OutboxMessage | None:
@@ -67,7 +67,7 @@ def send_message(message: OutboxMessage) -> None:
     get_partners().mail.send_mail(message.id, MailMessage(message.recipient, message.subject, message.body, attachment))
 
 
-def finish_message(message: OutboxMessage, status: MessageStatus) -> None:
+def finalize_message(message: OutboxMessage, status: MessageStatus) -> None:
     message.status = status
     message.subject = message.body = ""
     message.attachment_content = None

@@ -116,13 +116,13 @@ def build_portfolio(supporter_id: UUID) -> Portfolio:
         expected_return_cents=estimate.expected_return_cents,
         savings_return_cents=estimate.savings_return_cents,
         late_cents=sum_late_parts(supporter_id),
-        months=group_coming_months(monthly_returns),
+        months=sum_returns_by_month(monthly_returns),
         given_cents=given_cents,
         returned_cents=returned_cents,
     )
 
 
-def group_coming_months(monthly_returns: list[MonthlyReturn]) -> list[PortfolioMonth]:
+def sum_returns_by_month(monthly_returns: list[MonthlyReturn]) -> list[PortfolioMonth]:
     first_month = get_current_date().replace(day=1)
     months = []
     for offset in range(CHART_MONTH_COUNT):

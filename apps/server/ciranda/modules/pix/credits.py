@@ -58,7 +58,7 @@ def lock_charge(recipient_id: UUID, txid: str | None) -> PixCharge | None:
 def credit_payment(
     payment: ReceivedPayment, recipient_id: UUID, charge: PixCharge | None, source: PaymentSource
 ) -> ledger.PostedTransfer:
-    """Credit the recipient's main account, settle the locked `charge`, and tell the recipient."""
+    """Credit the recipient's main account, settle the locked `charge`, and notify the recipient."""
     note = payment.message or (charge.description if charge else None)
     posted_transfer = ledger.post_transfer(
         ledger.TransferInstruction(

@@ -94,14 +94,14 @@ def find_public_receipt(code_text: str) -> PublicReceipt | None:
         return None
 
     payer, payee = get_parties(transaction)
-    shows_names = transaction.type not in PEER_SUPPORT_TYPES
+    should_show_names = transaction.type not in PEER_SUPPORT_TYPES
     return PublicReceipt(
         code=format_receipt_code(transaction.receipt_code),
         amount_cents=transaction.amount_cents,
         created_at=transaction.created_at,
         outcome=get_public_outcome(transaction),
-        payer_name=abbreviate_name(payer.name) if shows_names else "",
-        payee_name=abbreviate_name(payee.name) if shows_names else "",
+        payer_name=abbreviate_name(payer.name) if should_show_names else "",
+        payee_name=abbreviate_name(payee.name) if should_show_names else "",
     )
 
 

@@ -45,14 +45,14 @@ def look_up_user(sender: User, user: User) -> Recipient:
     return store_recipient(build_user_recipient(sender, require_payable_user(sender, user)))
 
 
-def look_up_again(sender: User, recipient_id: UUID) -> Recipient:
+def repeat_lookup(sender: User, recipient_id: UUID) -> Recipient:
     """Repeat a recent recipient's lookup, without the amount and txid of the code that was paid."""
-    earlier = get_recipient(sender.id, recipient_id)
-    if earlier.key is not None:
-        return look_up_key(sender, earlier.key)
-    if earlier.user_id is not None:
-        return look_up_user(sender, get_user(earlier.user_id))
-    return look_up_bank_account(sender, BankAccount.model_validate(earlier.bank_account))
+    previous_lookup = get_recipient(sender.id, recipient_id)
+    if previous_lookup.key is not None:
+        return look_up_key(sender, previous_lookup.key)
+    if previous_lookup.user_id is not None:
+        return look_up_user(sender, get_user(previous_lookup.user_id))
+    return look_up_bank_account(sender, BankAccount.model_validate(previous_lookup.bank_account))
 
 
 def look_up_text(sender: User, text: str, key_type: PixKeyType | None = None) -> Recipient:

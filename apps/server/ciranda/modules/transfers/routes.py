@@ -87,7 +87,7 @@ def run_lookup(sender: User, request: RecipientLookupRequest) -> Recipient:
     if request.contact_id is not None:
         return lookups.look_up_contact(sender, request.contact_id)
     if request.recent_recipient_id is not None:
-        return lookups.look_up_again(sender, request.recent_recipient_id)
+        return lookups.repeat_lookup(sender, request.recent_recipient_id)
     if (account := request.bank_account) is not None:
         bank_account = parse_bank_account(account.ispb, account.branch, account.number, account.type, account.tax_id)
         return lookups.look_up_bank_account(sender, bank_account)

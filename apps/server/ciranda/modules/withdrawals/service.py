@@ -28,7 +28,7 @@ from ciranda.random_digits import generate_digits
 
 CODE_LIFETIME = timedelta(minutes=30)
 CODE_DIGIT_COUNT = 6
-MAXIMUM_CODE_DRAW_COUNT = 20
+MAXIMUM_ATTEMPT_COUNT = 20
 
 
 def create_withdrawal_code(user: User, *, amount_cents: int, account_id: UUID | None) -> Outcome:
@@ -61,14 +61,14 @@ def create_withdrawal_code(user: User, *, amount_cents: int, account_id: UUID | 
 
 
 def insert_with_unique_code(**values: Any) -> UUID:
-    """Draw again on a collision, which is likely from about 1,200 active codes."""
+    """Generate another code on a collision, which is likely from about 1,200 active codes."""
     statement = insert(WithdrawalCode).on_conflict_do_nothing(index_elements=["code"], index_where=IS_ACTIVE)
-    for _ in range(MAXIMUM_CODE_DRAW_COUNT):
+    for _ in range(MAXIMUM_ATTEMPT_COUNT):
         code = generate_digits(CODE_DIGIT_COUNT)
         inserted_id = db.session.scalar(statement.values(code=code, **values).returning(WithdrawalCode.id))
         if inserted_id is not None:
             return inserted_id
-    raise RuntimeError(f"no free withdrawal code after draw_count={MAXIMUM_CODE_DRAW_COUNT}")
+    raise RuntimeError(f"no free withdrawal code after attempt_count={MAXIMUM_ATTEMPT_COUNT}")
 
 
 def find_current_code(user_id: UUID) -> WithdrawalCode | None:

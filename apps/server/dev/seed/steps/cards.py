@@ -38,7 +38,7 @@ def schedule_events(timeline: Timeline) -> None:
     timeline.add(84, "09:00", add_card, MARINA, MAIN_ACCOUNT_NAME, "Marina Alves", 50_000)
     timeline.add(44, "20:05", add_card, MARINA, "Lucas", "Lucas Alves", 15_000)
     for days_ago, local_time, *purchase in MARINA_PURCHASES:
-        timeline.add(days_ago, local_time, make_settled_purchase, MARINA, *purchase)
+        timeline.add(days_ago, local_time, create_settled_purchase, MARINA, *purchase)
     dollars = {"currency": "USD", "value": "9.99"}
     timeline.add(1, "21:30", authorize_purchase, MARINA, MAIN_ACCOUNT_NAME, "Book Depot", "5942", 5_495, dollars)
     timeline.add_recent(200, authorize_purchase, MARINA, MAIN_ACCOUNT_NAME, "Loja Central", "5311", 12_000)
@@ -49,7 +49,7 @@ def schedule_events(timeline: Timeline) -> None:
     timeline.add(20, "13:00", add_sub_account, DIEGO, SubAccountFields("Combustível", AccountKind.PERSONAL))
     timeline.add(20, "13:02", fund_account, DIEGO, "Combustível", 15_000)
     timeline.add(20, "13:05", add_card, DIEGO, "Combustível", "Diego Ramos")
-    timeline.add(9, "06:40", make_settled_purchase, DIEGO, "Combustível", "Posto Buriti", "5541", 14_000, 18_730)
+    timeline.add(9, "06:40", create_settled_purchase, DIEGO, "Combustível", "Posto Buriti", "5541", 14_000, 18_730)
 
 
 def schedule_sub_accounts(timeline: Timeline) -> None:
@@ -123,7 +123,7 @@ def authorize_purchase(
     return purchase if send_issuer_event("authorizations", purchase).json["isApproved"] else None
 
 
-def make_settled_purchase(
+def create_settled_purchase(
     person: Person,
     account_name: str,
     merchant_name: str,

@@ -15,14 +15,14 @@ from dev.users import TEST_PIN, complete_cpf, register_user
 
 FORMER_NUMBER_HOLDER = Person("Olga Ferraz", "+5541987650021", complete_cpf("318274655"), "Curitiba", "PR")
 RECOVERING_PERSON = Person("Wilson Barros", "+5585987650022", complete_cpf("429385766"), "Fortaleza", "CE")
-DEPARTED_PERSON = Person("Sílvia Prates", "+5562987650023", complete_cpf("530496877"), "Goiânia", "GO")
+CLOSED_ACCOUNT_HOLDER = Person("Sílvia Prates", "+5562987650023", complete_cpf("530496877"), "Goiânia", "GO")
 
 
 def schedule_events(timeline: Timeline) -> None:
-    for person in (FORMER_NUMBER_HOLDER, RECOVERING_PERSON, DEPARTED_PERSON):
+    for person in (FORMER_NUMBER_HOLDER, RECOVERING_PERSON, CLOSED_ACCOUNT_HOLDER):
         timeline.add(88, "11:05", register_person, person)
         timeline.add(88, "14:30", approve_person, person)
-    timeline.add(6, "09:10", credit_closed_account, DEPARTED_PERSON, 18_450)
+    timeline.add(6, "09:10", credit_closed_account, CLOSED_ACCOUNT_HOLDER, 18_450)
     timeline.add_recent(140, request_new_number, RECOVERING_PERSON, "+5585987650024")
     timeline.add_recent(25, register_with_recycled_number, FORMER_NUMBER_HOLDER)
 

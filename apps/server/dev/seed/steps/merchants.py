@@ -16,7 +16,7 @@ BAKERY_CODE = append_check_character("7K4M9")
 GROCERY_NAME = "Mercadinho São Jorge"
 
 # Merchant, days between purchases, local time, and the range of amounts in centavos.
-MARINA_HABITS = [
+MARINA_RECURRING_PURCHASES = [
     (BAKERY_NAME, 6, "07:50", (900, 2_600)),
     (GROCERY_NAME, 11, "18:35", (3_500, 9_800)),
     ("Café Sabiá", 17, "15:10", (1_100, 2_400)),
@@ -27,7 +27,9 @@ MARINA_HABITS = [
 
 def schedule_events(timeline: Timeline) -> None:
     timeline.add(HISTORY_DAY_COUNT + 1, "10:00", create_merchants)
-    for first_days_ago, (merchant_name, day_interval, local_time, amount_range) in enumerate(MARINA_HABITS, start=1):
+    for first_days_ago, (merchant_name, day_interval, local_time, amount_range) in enumerate(
+        MARINA_RECURRING_PURCHASES, start=1
+    ):
         for days_ago in range(first_days_ago, HISTORY_DAY_COUNT, day_interval):
             amount_cents = timeline.random.randrange(*amount_range, 10)
             timeline.add(days_ago, local_time, pay_merchant, MARINA, merchant_name, amount_cents)

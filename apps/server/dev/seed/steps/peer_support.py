@@ -29,7 +29,7 @@ def open_request(requester: Person, purpose: str, installment_count: int, amount
     )
 
 
-def give_share(supporter: Person, requester: Person, amount_cents: int) -> None:
+def create_share(supporter: Person, requester: Person, amount_cents: int) -> None:
     fund_request(supporter.get_user(), request_id=get_request(requester).id, amount_cents=amount_cents)
 
 
@@ -44,7 +44,7 @@ def schedule_request(
     """`terms` is the purpose, the installment count and the amount. The shares arrive on the next day."""
     timeline.add(days_ago, "10:20", open_request, requester, *terms)
     for index, (supporter, amount_cents) in enumerate(shares.items()):
-        timeline.add(days_ago - 1, f"{9 + 3 * index:02}:15", give_share, supporter, requester, amount_cents)
+        timeline.add(days_ago - 1, f"{9 + 3 * index:02}:15", create_share, supporter, requester, amount_cents)
 
 
 def schedule_events(timeline: Timeline) -> None:

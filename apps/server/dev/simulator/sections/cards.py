@@ -71,7 +71,7 @@ def send_event(resource: str, body: dict[str, Any]) -> Any:
 
 
 @action("/cards/purchases")
-def make_purchase(body: PurchaseRequest) -> dict[str, Any]:
+def simulate_purchase(body: PurchaseRequest) -> dict[str, Any]:
     purchase = build_purchase(
         get_issued_card(body.card_id).issuer_reference,
         body.amount_cents,
