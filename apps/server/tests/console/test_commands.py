@@ -62,12 +62,10 @@ def test_deactivate_ends_session(run_command):
 
 def test_deactivated_operator_cannot_sign_in(run_command):
     operator = create_operator()
-    console = ConsoleClient()
-    console.sign_in(operator)
 
     run_command("deactivate", operator.email)
 
-    assert console.sign_in(operator).status_code == 401
+    assert ConsoleClient().sign_in(operator).status_code == 401
 
 
 def test_reset_restores_access_with_new_credentials(run_command):

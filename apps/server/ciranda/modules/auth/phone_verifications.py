@@ -1,4 +1,4 @@
-"""Proof that the caller received an SMS. It grants no data, and permits one sign-in, registration or recovery request."""
+"""Proof that the caller received an SMS. It permits only one sign-in, registration or recovery request."""
 
 import secrets
 from datetime import timedelta
