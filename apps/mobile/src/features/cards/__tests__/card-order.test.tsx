@@ -91,6 +91,19 @@ describe('activation', () => {
     expect(await screen.findByRole('img', { name: /Físico •••• 7305, Ativo/ })).toBeOnTheScreen();
   });
 
+  it('stays on the same card when a scroll of the carousel ends after the screen opened', async () => {
+    const shippedCard = buildUndeliveredCard({ status: 'shipped', shippedAt: new Date().toISOString() });
+    issuer.cards = [buildCard(), shippedCard];
+    await renderApp({ route: `/cards?cardId=${shippedCard.id}` });
+    const cardFace = screen.getByRole('img', { name: /^Virtual/ });
+    fireEvent.scroll(cardFace, { nativeEvent: { contentOffset: { x: 10_000 } } });
+    await pressButton('Ativar cartão');
+
+    fireEvent.scroll(cardFace, { nativeEvent: { contentOffset: { x: 0 } } });
+
+    expect(screen.getByRole('img', { name: /^Físico/ })).toBeOnTheScreen();
+  });
+
   it('shows wrong digits beside their field', async () => {
     await submitDigits('1111');
     await enterPin();

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
@@ -52,6 +52,12 @@ export function CardsScreen() {
   const cards = sortByAccount(query.data?.items, useAccounts().data);
   const card = cards.find(({ id }) => id === cardId) ?? cards[0];
   const [optionsCard, setOptionsCard] = useState<PaymentCard | null>(null);
+  const navigation = useNavigation();
+
+  // A scroll can end after another screen has opened, and `router.setParams` would then change that screen's card.
+  function selectCard(selectedCardId: string): void {
+    if (navigation.isFocused()) router.setParams({ cardId: selectedCardId });
+  }
 
   const banners = (
     <>
@@ -74,7 +80,7 @@ export function CardsScreen() {
             header={
               <>
                 {banners}
-                <CardCarousel cards={cards} selectedCard={card} onSelect={(id) => router.setParams({ cardId: id })} />
+                <CardCarousel cards={cards} selectedCard={card} onSelect={selectCard} />
               </>
             }
           />
