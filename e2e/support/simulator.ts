@@ -2,7 +2,7 @@ import type { APIRequestContext } from '@playwright/test';
 
 import { API_URL } from './environment';
 
-export type UserOptions = { name?: string; status?: 'approved' | 'pending_review'; balanceCents?: number };
+type UserOptions = { name?: string; status?: 'approved' | 'pending_review'; balanceCents?: number };
 
 export type TestUser = {
   id: string;

@@ -13,10 +13,10 @@ export type Command = { file: string; args: string[]; cwd?: string; env?: Enviro
 export class ScriptError extends Error {}
 
 /** The command printed its own diagnostics before it failed. */
-export class CommandError extends ScriptError {}
+class CommandError extends ScriptError {}
 
 /** Without these the Expo CLI needs internet access to start. */
-export const EXPO_ENVIRONMENT: Environment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const EXPO_ENVIRONMENT: Environment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 export function buildPythonCommand(moduleName: string, args: string[] = [], env: Environment = {}): Command {
   if (!existsSync(PYTHON_PATH)) {

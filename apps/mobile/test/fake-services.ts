@@ -3,7 +3,7 @@ import type { KeyValueStorage, Services } from '@/services';
 import { createFakeCamera } from './fake-camera';
 import { createFakeMap } from './fake-map';
 
-export const FAKE_PHOTO = {
+const FAKE_PHOTO = {
   uri: 'file:///photo.jpg',
   file: { uri: 'file:///photo.jpg', name: 'photo.jpg', type: 'image/jpeg' },
 };

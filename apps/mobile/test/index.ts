@@ -2,5 +2,4 @@ export { createId, Refusal } from './fake-api/define';
 export * from './fake-api/factories';
 export { fakeApi } from './fake-api/server';
 export { bank } from './fake-api/state';
-export { createFakeServices, FAKE_PHOTO } from './fake-services';
 export * from './render-app';

@@ -4,7 +4,7 @@ import { TextDecoder } from 'node:util';
 import { serializeCashPoints } from '../../src/services/cash-points/cash-point-geojson';
 import { parseCashPoints } from './parse-cash-points';
 
-export interface ImportOptions {
+interface ImportOptions {
   csvPath: string;
   outputPath: string;
   encoding: string;

@@ -7,7 +7,7 @@ import { findCoordinateError } from './state-bounds';
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_NUMBER = 20;
 
-export interface ParseResult {
+interface ParseResult {
   cashPoints: CashPoint[];
   /** One message per problem. Row numbers are those that a spreadsheet shows. */
   errors: string[];

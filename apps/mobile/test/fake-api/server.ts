@@ -5,9 +5,9 @@ import type { Method, Route } from '@/shared/api/types';
 import { defineHandler, defineState, type Handler, Refusal, type Responder } from './define';
 
 /** `timeout` never reaches the handler; `lostResponse` runs it and then times out. */
-export type Failure = Refusal | 'timeout' | 'lostResponse' | 'serverError';
+type Failure = Refusal | 'timeout' | 'lostResponse' | 'serverError';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: Method;
   route: string;
   path: Record<string, string>;

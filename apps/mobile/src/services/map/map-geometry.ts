@@ -4,7 +4,7 @@ import type { Coordinates } from '../location';
 
 type LngLat = [longitude: number, latitude: number];
 
-export type PressTarget =
+type PressTarget =
   { type: 'cluster'; clusterId: number; center: Coordinates } | { type: 'point'; pointId: string };
 
 export function toLngLat({ longitude, latitude }: Coordinates): LngLat {

@@ -8,7 +8,7 @@ export const LANGUAGES = ['pt-BR', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 export const DEFAULT_LANGUAGE: Language = 'pt-BR';
 
-export type Namespace<Messages = ResourceKey> = Record<Language, Messages>;
+type Namespace<Messages = ResourceKey> = Record<Language, Messages>;
 
 export const i18n = createInstance().use(initReactI18next);
 

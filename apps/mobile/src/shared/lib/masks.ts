@@ -20,7 +20,7 @@ export function formatCpf(text: string): string {
 }
 
 /** Keeps letters, because a CNPJ may be alphanumeric. */
-export function formatCnpj(text: string): string {
+function formatCnpj(text: string): string {
   return applyMask(text.toUpperCase().replace(/[^0-9A-Z]/g, ''), '##.###.###/####-##');
 }
 

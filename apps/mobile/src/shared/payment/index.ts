@@ -4,6 +4,6 @@ export { PaymentResolver } from './components/payment-resolver';
 export { PaymentScreen } from './components/payment-screen';
 export { PaymentSheet } from './components/payment-sheet';
 export { SourceAccountChip, SourceAccountRow } from './components/source-account';
-export { definePaymentRequest, type Payment, type PaymentResult } from './payment-request';
+export { definePaymentRequest, type Payment } from './payment-request';
 export { openReceipt } from './use-payment';
 export { useSourceAccount } from './use-source-account';

@@ -21,7 +21,7 @@ export interface PaymentCallbacks {
   onRefusal?: (error: ApiError) => boolean | undefined;
 }
 
-export type PaymentState =
+type PaymentState =
   /** `isRetry`: an earlier request with the same key got no answer. */
   { step: 'review'; isRetry: boolean } | { step: 'processing' } | { step: 'refused'; error: ApiError };
 

@@ -1,7 +1,7 @@
 const ASCENDING_DIGITS = '01234567890123456789';
 const DESCENDING_DIGITS = '98765432109876543210';
 
-export type PinWeakness = 'repeated' | 'sequence' | 'birthDate';
+type PinWeakness = 'repeated' | 'sequence' | 'birthDate';
 
 function listBirthDatePins(birthDate: string): string[] {
   const [year = '', month = '', day = ''] = birthDate.split('-');

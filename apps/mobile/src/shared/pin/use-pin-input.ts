@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export const PIN_LENGTH = 6;
+const PIN_LENGTH = 6;
 
 /** Collects digits, and empties the input once `onComplete` has settled. */
 export function usePinInput(onComplete: (pin: string) => Promise<void>) {

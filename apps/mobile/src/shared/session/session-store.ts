@@ -7,7 +7,7 @@ import { clearUserStorage } from './user-storage';
 
 const SESSION_KEY = 'ciranda.session';
 
-export interface Session {
+interface Session {
   userId: string;
   accessToken: string;
   refreshToken: string;

@@ -2,7 +2,7 @@ import { api, usePagedQuery, type QueryParameters, type Schemas } from '@/shared
 
 export type Transaction = Schemas['TransactionResponse'];
 export type TransactionType = Transaction['type'];
-export type TransactionQuery = NonNullable<QueryParameters<'get', '/transactions'>>;
+type TransactionQuery = NonNullable<QueryParameters<'get', '/transactions'>>;
 
 export function useTransactions(query: TransactionQuery = {}) {
   return usePagedQuery({

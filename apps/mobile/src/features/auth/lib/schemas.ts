@@ -20,7 +20,7 @@ function computeCheckDigit(digits: string): number {
   return ((weightedSum * 10) % 11) % 10;
 }
 
-export function isValidCpf(text: string): boolean {
+function isValidCpf(text: string): boolean {
   const digits = extractDigits(text);
   if (digits.length !== 11 || /^(\d)\1+$/.test(digits)) return false;
   return [9, 10].every((index) => computeCheckDigit(digits.slice(0, index)) === Number(digits[index]));

@@ -1,6 +1,6 @@
 import { getToday, toBrasiliaTime } from '@/shared/lib/dates';
 
-export type GoalPlan =
+type GoalPlan =
   | { kind: 'reached' }
   | { kind: 'undated' | 'overdue' | 'lastMonth'; remainingCents: number }
   | { kind: 'monthly'; remainingCents: number; monthlyCents: number };

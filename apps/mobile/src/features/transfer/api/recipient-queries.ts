@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { api, type Schemas } from '@/shared/api';
 
 export type Recipient = Schemas['RecipientResponse'];
-export type RecentRecipient = Schemas['RecentRecipientResponse'];
-export type RecipientLookup = Schemas['RecipientLookupRequest'];
+type RecentRecipient = Schemas['RecentRecipientResponse'];
+type RecipientLookup = Schemas['RecipientLookupRequest'];
 export type Institution = Schemas['InstitutionResponse'];
 
 const INSTITUTIONS_STALE_TIME_MS = 24 * 60 * 60 * 1000;

@@ -8,7 +8,7 @@ import { openReceipt } from '@/shared/payment';
 import type { ActiveCode } from '../api/active-code-storage';
 import { resetCurrentWithdrawal, useCurrentWithdrawal, type WithdrawalCode } from '../api/withdrawal-queries';
 
-export type WithdrawalStep =
+type WithdrawalStep =
   | { name: 'loading' }
   | { name: 'amount'; latestCode: WithdrawalCode | null }
   | { name: 'active'; activeCode: ActiveCode }

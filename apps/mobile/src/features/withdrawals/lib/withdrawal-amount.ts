@@ -3,7 +3,7 @@ import type { WithdrawalLimits } from '../api/withdrawal-queries';
 const PRESET_AMOUNTS_CENTS = [2_000, 4_000, 5_000, 10_000, 20_000, 50_000];
 const MAX_TYPED_REAIS_DIGIT_COUNT = 5;
 
-export type AmountProblem = 'belowMinimum' | 'aboveLimit' | 'aboveBalance' | 'notMultiple';
+type AmountProblem = 'belowMinimum' | 'aboveLimit' | 'aboveBalance' | 'notMultiple';
 
 export function findAmountProblem(
   amountCents: number,

@@ -14,7 +14,7 @@ const LABEL_GAP = 2;
 const OUTLIER_RATIO = 2;
 const OUTLIER_HEADROOM = 1.3;
 
-export interface BarGroup {
+interface BarGroup {
   label: string;
   /** One value per series. */
   values: number[];

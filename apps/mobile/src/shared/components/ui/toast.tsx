@@ -32,7 +32,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function dismissToast(): void {
+function dismissToast(): void {
   useToastStore.setState({ toast: null });
 }
 

@@ -8,7 +8,7 @@ import { showToast } from './toast';
 
 export const DOUBLE_TAP_INTERVAL_MS = 350;
 
-export interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'children' | 'onPress' | 'style'> {
   onPress?: () => void;
   /** Disables the control; a tap then shows this text. Needs a single child that lays out the content. */
   disabledReason?: string | null;
