@@ -28,7 +28,7 @@ export async function sendJson<Reply>(
   const response = await request.fetch(API_URL + path, { method, ...options });
   const body = await response.text();
   if (!response.ok()) {
-    throw new Error(`${method} ${path} answered status=${response.status()} body=${body}`);
+    throw new Error(`${method} ${path} returned status=${response.status()} body=${body}`);
   }
   return JSON.parse(body || 'null');
 }

@@ -4,7 +4,7 @@ import { createServer } from 'node:net';
 
 import { buildPythonCommand, type Command, type Environment, ScriptError } from './processes';
 
-/** The Celery worker can hang on shutdown when Redis does not answer. */
+/** The Celery worker can hang on shutdown when Redis does not respond. */
 const KILL_TIMEOUT_MS = 5_000;
 
 export function buildApiCommand(flaskArgs: string[], env: Environment): Command {

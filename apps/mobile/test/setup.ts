@@ -13,7 +13,7 @@ import { clearSession, useSessionStore } from '@/shared/session/session-store';
 import { translations } from '@/translations';
 
 import { resetStates } from './fake-api/define';
-import { fakeAdapter, registerHandlers } from './fake-api/server';
+import { handleAxiosRequest, registerHandlers } from './fake-api/server';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
@@ -45,7 +45,7 @@ const HANDLERS_DIRECTORY = join(__dirname, 'fake-api/handlers');
 for (const fileName of readdirSync(HANDLERS_DIRECTORY)) {
   registerHandlers(jest.requireActual(join(HANDLERS_DIRECTORY, fileName)).handlers);
 }
-httpClient.defaults.adapter = fakeAdapter;
+httpClient.defaults.adapter = handleAxiosRequest;
 
 beforeEach(async () => {
   await clearSession();

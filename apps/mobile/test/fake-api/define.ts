@@ -27,7 +27,7 @@ export function defineHandler<M extends Method, R extends Route<M>>(
   return { method, route, respond };
 }
 
-/** Thrown by a handler to answer with the server's error body. */
+/** Thrown by a handler to respond with the server's error body. */
 export class Refusal extends Error {
   constructor(
     readonly status: number,
@@ -56,7 +56,7 @@ export function resetStates(): void {
   stateResetters.forEach((resetState) => resetState());
 }
 
-export function findOrRefuse<Item extends { id: string }>(items: Item[], id: string): Item {
+export function getItemOrRefuse<Item extends { id: string }>(items: Item[], id: string): Item {
   const item = items.find((candidate) => candidate.id === id);
   if (!item) throw new Refusal(404, 'not_found', 'Não encontramos o que você procura.');
   return item;

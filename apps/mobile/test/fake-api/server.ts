@@ -67,7 +67,7 @@ async function respondOnce(handler: Handler, request: RecordedRequest): Promise<
   return server.responsesByKey.get(key);
 }
 
-function takeFailure(endpoint: string): Failure | undefined {
+function consumeFailure(endpoint: string): Failure | undefined {
   const failure = server.nextFailures.get(endpoint) ?? server.failures.get(endpoint);
   server.nextFailures.delete(endpoint);
   return failure;
@@ -83,7 +83,7 @@ async function processRequest(config: InternalAxiosRequestConfig): Promise<unkno
   server.requests.push(request);
   await server.delays.get(endpoint);
 
-  const failure = takeFailure(endpoint);
+  const failure = consumeFailure(endpoint);
   if (!failure) return respondOnce(handler, request);
   if (failure instanceof Refusal) throw failure;
   if (failure === 'serverError') throw new Refusal(500, 'internal_error', 'Algo deu errado do nosso lado.');
@@ -96,8 +96,8 @@ function buildResponse(config: InternalAxiosRequestConfig, status: number, body:
   return { config, status, statusText: '', headers: {}, data };
 }
 
-/** An axios adapter that answers from the registered handlers. */
-export async function fakeAdapter(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
+/** An axios adapter that responds from the registered handlers. */
+export async function handleAxiosRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
   try {
     return buildResponse(config, 200, await processRequest(config));
   } catch (error) {

@@ -2,7 +2,7 @@ import type { Schemas } from '@/shared/api';
 import { formatMoney } from '@/shared/lib/money';
 import type { PaymentRoute } from '@/shared/payment/payment-request';
 
-import { createId, defineState, type FakeRequest, findOrRefuse, type Handler, Refusal } from './define';
+import { createId, defineState, type FakeRequest, getItemOrRefuse, type Handler, Refusal } from './define';
 import { buildApprovedUser, buildMainAccount, MAIN_ACCOUNT_ID, TEST_PIN } from './factories';
 
 const MAX_PIN_ATTEMPTS = 5;
@@ -36,14 +36,14 @@ export function verifyPin(pin: string): void {
 }
 
 export function creditAccount(amountCents: number, accountId?: string | null): void {
-  const account = findOrRefuse(bank.accounts, accountId ?? MAIN_ACCOUNT_ID);
+  const account = getItemOrRefuse(bank.accounts, accountId ?? MAIN_ACCOUNT_ID);
   account.balanceCents += amountCents;
   account.availableCents += amountCents;
 }
 
 /** Enforces the balance floor. */
 export function debitAccount(amountCents: number, accountId?: string | null): void {
-  const shortfallCents = amountCents - findOrRefuse(bank.accounts, accountId ?? MAIN_ACCOUNT_ID).availableCents;
+  const shortfallCents = amountCents - getItemOrRefuse(bank.accounts, accountId ?? MAIN_ACCOUNT_ID).availableCents;
   if (shortfallCents > 0) {
     const message = `Saldo insuficiente. Faltam ${formatMoney(shortfallCents)}.`;
     throw new Refusal(422, 'insufficient_funds', message, { shortfallCents });

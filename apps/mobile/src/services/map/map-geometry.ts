@@ -4,8 +4,7 @@ import type { Coordinates } from '../location';
 
 type LngLat = [longitude: number, latitude: number];
 
-type PressTarget =
-  { type: 'cluster'; clusterId: number; center: Coordinates } | { type: 'point'; pointId: string };
+type PressTarget = { type: 'cluster'; clusterId: number; center: Coordinates } | { type: 'point'; pointId: string };
 
 export function toLngLat({ longitude, latitude }: Coordinates): LngLat {
   return [longitude, latitude];

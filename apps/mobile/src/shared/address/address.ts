@@ -15,17 +15,17 @@ type Address = Schemas['AddressResponse'];
 type RequiredField = Exclude<keyof Address, 'complement'>;
 
 // The message is looked up during validation, so that it follows the current language.
-const describeError = (field: RequiredField) => ({ error: () => i18n.t(`address:errors.${field}`) });
-const requireText = (field: RequiredField) => z.string().trim().min(1, describeError(field));
+const buildErrorOptions = (field: RequiredField) => ({ error: () => i18n.t(`address:errors.${field}`) });
+const requireText = (field: RequiredField) => z.string().trim().min(1, buildErrorOptions(field));
 
 export const addressSchema = z.object({
-  postalCode: z.string().overwrite(extractDigits).length(POSTAL_CODE_LENGTH, describeError('postalCode')),
+  postalCode: z.string().overwrite(extractDigits).length(POSTAL_CODE_LENGTH, buildErrorOptions('postalCode')),
   street: requireText('street'),
   number: requireText('number'),
   complement: z.string().trim(),
   neighborhood: requireText('neighborhood'),
   city: requireText('city'),
-  state: z.string().refine((code) => STATE_CODES.includes(code), describeError('state')),
+  state: z.string().refine((code) => STATE_CODES.includes(code), buildErrorOptions('state')),
 });
 
 export type AddressValues = z.infer<typeof addressSchema>;

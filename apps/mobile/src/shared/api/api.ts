@@ -4,6 +4,7 @@ import type { Method, RequestOptions, ResponseBody, Route, UntypedRequestOptions
 type OptionsArgument<Options> = object extends Options ? [options?: Options] : [options: Options];
 
 function createMethod<M extends Method>(method: M) {
+  // TypeScript cannot resolve RequestOptions<M, R> while R is generic, so `options` is cast.
   return <R extends Route<M>>(route: R, ...[options]: OptionsArgument<RequestOptions<M, R>>) =>
     sendRequest<ResponseBody<M, R>>(method, route, options as UntypedRequestOptions | undefined);
 }

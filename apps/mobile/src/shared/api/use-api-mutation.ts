@@ -15,7 +15,7 @@ interface ApiMutationOptions<Result, Variables> extends Omit<
 }
 
 /**
- * A mutation that keeps its idempotency key until the server answers, so that a double tap or a
+ * A mutation that keeps its idempotency key until the server responds, so that a double tap or a
  * retry with the same variables is carried out once.
  */
 export function useApiMutation<Result, Variables = void>({

@@ -15,8 +15,8 @@ export const holderNameSchema = z
 /** Returns `fullName`, or its first and last words when it does not fit on a card. */
 function abbreviateHolderName(fullName: string): string {
   const words = fullName.trim().split(/\s+/);
-  const fits = fullName.length <= MAX_HOLDER_NAME_LENGTH || words.length === 1;
-  return (fits ? words : [words[0], words.at(-1)]).join(' ').slice(0, MAX_HOLDER_NAME_LENGTH);
+  const isWithinMaxLength = fullName.length <= MAX_HOLDER_NAME_LENGTH || words.length === 1;
+  return (isWithinMaxLength ? words : [words[0], words.at(-1)]).join(' ').slice(0, MAX_HOLDER_NAME_LENGTH);
 }
 
 /** A family account is named after the dependant who uses its card. */

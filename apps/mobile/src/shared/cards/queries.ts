@@ -4,7 +4,7 @@ import { api, OUTCOME_POLL_INTERVAL_MS, type Schemas } from '@/shared/api';
 
 export type PaymentCard = Schemas['CardResponse'];
 
-/** A virtual card is `requested` only until the issuer answers. */
+/** A virtual card is `requested` only until the issuer responds. */
 export function isBeingIssued({ kind, status }: PaymentCard): boolean {
   return kind === 'virtual' && status === 'requested';
 }

@@ -30,7 +30,7 @@ export function useCountdown(deadline: Deadline): number {
 }
 
 /** Whether `deadline` is in the future. Renders only when that changes. */
-export function useIsBefore(deadline: Deadline): boolean {
+export function useIsBeforeDeadline(deadline: Deadline): boolean {
   return useDeadline(deadline, (remainingSeconds) => remainingSeconds > 0);
 }
 

@@ -35,7 +35,7 @@ export type PaymentOutcome =
   | { status: 'notFound' }
   | { status: 'unknown' };
 
-/** The server turned the request away without using its key, as for a wrong PIN. */
+/** The server rejected the request without using its key, as for a wrong PIN. */
 type UnusedKey = { status: 'notAttempted'; error: ApiError };
 
 type PaymentOptions<R extends PaymentRoute> = Field<'path', PathParameters<'post', R>> & {
@@ -46,6 +46,7 @@ const REFUSAL_STATUS = 422;
 const RETRYABLE_STATUSES = [401, 408, 423, 429];
 
 export function definePaymentRequest<R extends PaymentRoute>(route: R, options: PaymentOptions<R>): PaymentRequest {
+  // TypeScript cannot resolve the conditional PaymentOptions<R> while R is generic.
   return { route, ...options } as PaymentRequest;
 }
 

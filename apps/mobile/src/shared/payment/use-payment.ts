@@ -22,7 +22,7 @@ export interface PaymentCallbacks {
 }
 
 type PaymentState =
-  /** `isRetry`: an earlier request with the same key got no answer. */
+  /** `isRetry`: an earlier request with the same key got no response. */
   { step: 'review'; isRetry: boolean } | { step: 'processing' } | { step: 'refused'; error: ApiError };
 
 /** Replaces the screens of the payment, so that going back does not offer to pay again. */

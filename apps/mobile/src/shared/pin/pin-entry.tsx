@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { type ApiError, toApiError, useIsOnline } from '@/shared/api';
 import { Banner, Button, IconCircle, Text } from '@/shared/components/ui';
 import { playHaptic } from '@/shared/lib/haptics';
-import { formatCountdown, useCountdown, useIsBefore } from '@/shared/lib/use-countdown';
+import { formatCountdown, useCountdown, useIsBeforeDeadline } from '@/shared/lib/use-countdown';
 import { getSession, usePinLockedUntil } from '@/shared/session';
 import { updateSession } from '@/shared/session/session-store';
 
@@ -49,7 +49,7 @@ export function PinEntry({ onSubmit, onForgotPin, ...padProps }: PinEntryProps) 
   const [error, setError] = useState<ApiError | null>(null);
   const sessionLockedUntil = usePinLockedUntil();
   const lockedUntil = getSession() ? sessionLockedUntil : error?.getStringDetail('lockedUntil');
-  const isLocked = useIsBefore(lockedUntil);
+  const isLocked = useIsBeforeDeadline(lockedUntil);
 
   async function submitPin(pin: string): Promise<void> {
     try {

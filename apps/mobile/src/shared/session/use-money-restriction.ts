@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/shared/api';
 import { formatTime } from '@/shared/lib/dates';
-import { useIsBefore } from '@/shared/lib/use-countdown';
+import { useIsBeforeDeadline } from '@/shared/lib/use-countdown';
 
 import { useCurrentUser } from './current-user';
 import { useSessionStore } from './session-store';
@@ -24,7 +24,7 @@ export function useMoneyRestriction({ ignore = [] }: { ignore?: RestrictionReaso
   const { status } = useCurrentUser();
   const isOnline = useIsOnline();
   const pinLockedUntil = usePinLockedUntil();
-  const isPinLocked = useIsBefore(pinLockedUntil);
+  const isPinLocked = useIsBeforeDeadline(pinLockedUntil);
 
   const restrictions: MoneyRestriction[] = [];
   if (status === 'blocked') restrictions.push({ reason: 'blocked', message: t('restrictions.blocked') });

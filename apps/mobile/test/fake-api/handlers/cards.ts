@@ -1,6 +1,6 @@
 import type { Schemas } from '@/shared/api';
 
-import { createId, defineHandler, defineState, findOrRefuse, Refusal } from '../define';
+import { createId, defineHandler, defineState, getItemOrRefuse, Refusal } from '../define';
 import { buildApprovedUser, MAIN_ACCOUNT_ID } from '../factories';
 import { debitAccount, definePaymentHandler, verifyPin } from '../state';
 
@@ -73,7 +73,7 @@ export function addCard({ kind, accountId, holderName }: Pick<Card, 'kind' | 'ac
 }
 
 function updateCard(cardId: string, changes: Partial<Card>): Card {
-  return Object.assign(findOrRefuse(issuer.cards, cardId), changes);
+  return Object.assign(getItemOrRefuse(issuer.cards, cardId), changes);
 }
 
 export const handlers = [
@@ -113,6 +113,6 @@ export const handlers = [
   })),
   definePaymentHandler('/card-purchases/{purchase_id}/repayment', ({ path, body }) => {
     debitAccount(body.amountCents, body.accountId);
-    findOrRefuse(issuer.purchases, path.purchase_id).shortfallCents -= body.amountCents;
+    getItemOrRefuse(issuer.purchases, path.purchase_id).shortfallCents -= body.amountCents;
   }),
 ];

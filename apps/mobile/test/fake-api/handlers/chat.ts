@@ -1,6 +1,6 @@
 import type { Schemas } from '@/shared/api';
 
-import { createId, defineHandler, defineState, findOrRefuse } from '../define';
+import { createId, defineHandler, defineState, getItemOrRefuse } from '../define';
 
 type Thread = Schemas['ChatThreadResponse'];
 type Message = Schemas['ChatMessageResponse'];
@@ -67,7 +67,7 @@ export const handlers = [
     unreadCount: chat.threads.reduce((total, thread) => total + thread.unreadCount, 0),
   })),
   defineHandler('get', '/chat/threads', () => ({ items: chat.threads, nextCursor: null })),
-  defineHandler('get', '/chat/threads/{thread_id}', ({ path }) => findOrRefuse(chat.threads, path.thread_id)),
+  defineHandler('get', '/chat/threads/{thread_id}', ({ path }) => getItemOrRefuse(chat.threads, path.thread_id)),
   defineHandler('get', '/chat/threads/{thread_id}/messages', ({ path, query }) => {
     const messages = chat.messages.filter((message) => message.threadId === path.thread_id);
     const startIndex = Number(query.cursor ?? 0);
@@ -78,7 +78,7 @@ export const handlers = [
     };
   }),
   defineHandler('post', '/chat/threads/{thread_id}/read', ({ path, body }) => {
-    findOrRefuse(chat.threads, path.thread_id).unreadCount = chat.messages.filter(
+    getItemOrRefuse(chat.threads, path.thread_id).unreadCount = chat.messages.filter(
       ({ threadId, sender, sequenceNumber }) =>
         threadId === path.thread_id && sender === 'agent' && sequenceNumber > body.sequenceNumber,
     ).length;

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/shared/api';
 
-import { createId, defineHandler, defineState, findOrRefuse } from '../define';
+import { createId, defineHandler, defineState, getItemOrRefuse } from '../define';
 
 type Notification = Schemas['NotificationResponse'];
 
@@ -27,7 +27,7 @@ export const handlers = [
     latest: inbox.notifications[0] ?? null,
   })),
   defineHandler('post', '/notifications/{notification_id}/read', ({ path }): undefined => {
-    findOrRefuse(inbox.notifications, path.notification_id).isRead = true;
+    getItemOrRefuse(inbox.notifications, path.notification_id).isRead = true;
   }),
   defineHandler('post', '/notifications/read', (): undefined => {
     inbox.notifications = inbox.notifications.map((notification) => ({ ...notification, isRead: true }));

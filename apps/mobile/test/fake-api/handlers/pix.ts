@@ -1,6 +1,6 @@
 import type { Schemas } from '@/shared/api';
 
-import { createId, defineHandler, defineState, findOrRefuse, Refusal } from '../define';
+import { createId, defineHandler, defineState, getItemOrRefuse, Refusal } from '../define';
 import { bank, creditAccount, debitAccount, definePaymentHandler, verifyPin } from '../state';
 
 type Charge = Schemas['ChargeDetailResponse'];
@@ -131,9 +131,9 @@ export const handlers = [
     pix.charges.unshift(charge);
     return charge;
   }),
-  defineHandler('get', '/pix/charges/{charge_id}', ({ path }) => findOrRefuse(pix.charges, path.charge_id)),
+  defineHandler('get', '/pix/charges/{charge_id}', ({ path }) => getItemOrRefuse(pix.charges, path.charge_id)),
   defineHandler('post', '/pix/charges/{charge_id}/cancel', ({ path }) => {
-    const charge = findOrRefuse(pix.charges, path.charge_id);
+    const charge = getItemOrRefuse(pix.charges, path.charge_id);
     if (charge.status === 'paid') throw new Refusal(409, 'pix_charge_paid', 'Essa cobrança já foi paga.');
     charge.status = 'cancelled';
     return charge;

@@ -1,7 +1,7 @@
 import type { QueryParameters, Schemas } from '@/shared/api';
 import { toCalendarDate } from '@/shared/lib/dates';
 
-import { createId, defineHandler, defineState, findOrRefuse } from '../define';
+import { createId, defineHandler, defineState, getItemOrRefuse } from '../define';
 import { MAIN_ACCOUNT_ID } from '../factories';
 
 type Transaction = Schemas['TransactionResponse'];
@@ -99,6 +99,6 @@ export const handlers = [
   defineHandler('get', '/transactions/export', () => ({ fileName: 'extrato.csv', content: '\ufeffData;Hora\r\n' })),
   defineHandler('post', '/transactions/export/email', () => undefined),
   defineHandler('get', '/transactions/{transaction_id}/receipt', ({ path }) =>
-    buildReceipt(findOrRefuse(statement.transactions, path.transaction_id)),
+    buildReceipt(getItemOrRefuse(statement.transactions, path.transaction_id)),
   ),
 ];

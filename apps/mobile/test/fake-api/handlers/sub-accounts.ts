@@ -1,4 +1,4 @@
-import { defineHandler, findOrRefuse, Refusal } from '../define';
+import { defineHandler, getItemOrRefuse, Refusal } from '../define';
 import { buildAccount } from '../factories';
 import { bank, creditAccount, debitAccount, definePaymentHandler } from '../state';
 import { addCard, issuer } from './cards';
@@ -11,10 +11,10 @@ export const handlers = [
     return account;
   }),
   defineHandler('put', '/accounts/{account_id}', ({ path, body }) =>
-    Object.assign(findOrRefuse(bank.accounts, path.account_id), body),
+    Object.assign(getItemOrRefuse(bank.accounts, path.account_id), body),
   ),
   defineHandler('delete', '/accounts/{account_id}', ({ path }): undefined => {
-    const account = findOrRefuse(bank.accounts, path.account_id);
+    const account = getItemOrRefuse(bank.accounts, path.account_id);
     if (account.balanceCents > 0) throw new Refusal(409, 'sub_account_not_empty', 'Esta subconta ainda tem saldo.');
     bank.accounts = bank.accounts.filter(({ id }) => id !== account.id);
     issuer.cards = issuer.cards.filter(({ accountId }) => accountId !== account.id);

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/shared/api';
 
-import { createId, defineHandler, defineState, findOrRefuse, Refusal } from '../define';
+import { createId, defineHandler, defineState, getItemOrRefuse, Refusal } from '../define';
 import { debitAccount, definePaymentHandler, verifyPin } from '../state';
 
 type SupportRequest = Schemas['SupportRequestResponse'];
@@ -59,7 +59,7 @@ function sumShares(shares = support.shares): number {
   return shares.reduce((totalCents, share) => totalCents + share.amountCents, 0);
 }
 
-function getDetail(requestId: string): Schemas['SupportRequestDetailResponse'] {
+function getRequestDetail(requestId: string): Schemas['SupportRequestDetailResponse'] {
   const ownRequest = support.ownRequests.find(({ id }) => id === requestId);
   const request = ownRequest ?? support.openRequests.find(({ id }) => id === requestId);
   if (!request) throw new Refusal(404, 'support_request_unavailable', 'Este pedido não está mais recebendo apoio.');
@@ -76,7 +76,7 @@ function getDetail(requestId: string): Schemas['SupportRequestDetailResponse'] {
 }
 
 function validateShare(requestId: string, amountCents: number): SupportRequest {
-  const { request, maximumShareCents } = getDetail(requestId);
+  const { request, maximumShareCents } = getRequestDetail(requestId);
   const remainingCents = request.amountCents - request.fundedCents;
   if (amountCents > maximumShareCents) {
     throw new Refusal(422, 'support_share_above_allowance', 'Cada pessoa apoia até 30% de um pedido.');
@@ -111,10 +111,10 @@ export const handlers = [
     verifyPin(pin);
     const request = buildOwnRequest({ purpose, amountCents, installmentCount });
     support.ownRequests.push(request);
-    return getDetail(request.id);
+    return getRequestDetail(request.id);
   }),
   defineHandler('post', '/support/requests/{request_id}/cancel', ({ path }) => {
-    findOrRefuse(support.ownRequests, path.request_id).status = 'cancelled';
+    getItemOrRefuse(support.ownRequests, path.request_id).status = 'cancelled';
     return undefined;
   }),
   defineHandler('get', '/support/requests', ({ query }) => ({
@@ -122,7 +122,7 @@ export const handlers = [
     nextCursor: null,
   })),
   defineHandler('get', '/support/own-requests', () => ({ items: support.ownRequests, nextCursor: null })),
-  defineHandler('get', '/support/requests/{request_id}', ({ path }) => getDetail(path.request_id)),
+  defineHandler('get', '/support/requests/{request_id}', ({ path }) => getRequestDetail(path.request_id)),
   defineHandler('get', '/support/requests/{request_id}/share-quote', ({ path, query }) => {
     validateShare(path.request_id, query.amountCents);
     return ESTIMATE;
@@ -134,13 +134,13 @@ export const handlers = [
     support.shares.push(buildShare(request, amountCents));
   }),
   definePaymentHandler('/support/requests/{request_id}/installment-payments', ({ path, body }) => {
-    const { schedule } = findOrRefuse(support.ownRequests, path.request_id).repayment;
+    const { schedule } = getItemOrRefuse(support.ownRequests, path.request_id).repayment;
     debitAccount(schedule[body.number - 1]!.amountCents);
   }),
   definePaymentHandler('/support/requests/{request_id}/payoff', ({ body }) => debitAccount(body.amountCents)),
   defineHandler('get', '/support/shares', () => ({ items: support.shares, nextCursor: null })),
   defineHandler('get', '/support/shares/{share_id}', ({ path }) => {
-    const share = findOrRefuse(support.shares, path.share_id);
+    const share = getItemOrRefuse(support.shares, path.share_id);
     const isRepaying = !['open', 'cancelled'].includes(share.request.status);
     const schedule = isRepaying ? buildSchedule(share.amountCents, share.request.installmentCount) : [];
     return { share, estimate: ESTIMATE, schedule };

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/shared/api';
 
-import { createId, defineHandler, defineState, findOrRefuse } from '../define';
+import { createId, defineHandler, defineState, getItemOrRefuse } from '../define';
 import { debitAccount, definePaymentHandler, verifyPin } from '../state';
 
 type Contact = Schemas['ContactResponse'];
@@ -78,7 +78,7 @@ const getSyncStatus = () => ({ syncedAt: transfers.syncedAt, contactCount: trans
 const listLimits = () => ({ items: transfers.limits, maximumLimitCents: 5_000_000 });
 
 function updateMoneyRequest(id: string, changes: Partial<MoneyRequest>): MoneyRequest {
-  return Object.assign(findOrRefuse(transfers.moneyRequests, id), changes);
+  return Object.assign(getItemOrRefuse(transfers.moneyRequests, id), changes);
 }
 
 function changeLimit(limit: Limit, { limitCents, pin }: Schemas['LimitChangeRequest']): Limit {
@@ -111,16 +111,16 @@ export const handlers = [
     nextCursor: null,
   })),
   defineHandler('post', '/money-requests', ({ body: { contactId, amountCents, note = null } }) => {
-    const counterparty = findOrRefuse(transfers.contacts, contactId).displayName;
+    const counterparty = getItemOrRefuse(transfers.contacts, contactId).displayName;
     const moneyRequest = buildMoneyRequest({ isIncoming: false, counterparty, amountCents, note });
     transfers.moneyRequests.unshift(moneyRequest);
     return moneyRequest;
   }),
   defineHandler('get', '/money-requests/{money_request_id}', ({ path }) =>
-    findOrRefuse(transfers.moneyRequests, path.money_request_id),
+    getItemOrRefuse(transfers.moneyRequests, path.money_request_id),
   ),
   definePaymentHandler('/money-requests/{money_request_id}/pay', ({ path, body }) => {
-    debitAccount(findOrRefuse(transfers.moneyRequests, path.money_request_id).amountCents, body.accountId);
+    debitAccount(getItemOrRefuse(transfers.moneyRequests, path.money_request_id).amountCents, body.accountId);
     updateMoneyRequest(path.money_request_id, { status: 'paid' });
   }),
   defineHandler('post', '/money-requests/{money_request_id}/decline', ({ path }) =>

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/shared/api';
 
-import { createId, defineHandler, defineState, findOrRefuse } from '../define';
+import { createId, defineHandler, defineState, getItemOrRefuse } from '../define';
 import { MAIN_ACCOUNT_ID } from '../factories';
 import { creditAccount, debitAccount, definePaymentHandler } from '../state';
 
@@ -55,7 +55,7 @@ export const handlers = [
     return { withdrawalCode, code, serverTime: new Date(getServerTime()).toISOString() };
   }),
   defineHandler('post', '/withdrawals/{withdrawal_code_id}/cancel', ({ path }) => {
-    const withdrawalCode = findOrRefuse(withdrawals.codes, path.withdrawal_code_id);
+    const withdrawalCode = getItemOrRefuse(withdrawals.codes, path.withdrawal_code_id);
     withdrawalCode.status = 'cancelled';
     creditAccount(withdrawalCode.amountCents);
     return withdrawalCode;

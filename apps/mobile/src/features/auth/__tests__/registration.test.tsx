@@ -33,7 +33,7 @@ async function openRegistration() {
   return app;
 }
 
-async function register() {
+async function registerUser() {
   const app = await openRegistration();
   await submitPersonalDataAndAddress();
   await submitPhotosAndPin();
@@ -42,7 +42,7 @@ async function register() {
 
 describe('form', () => {
   it('sends the application and shows the waiting screen', async () => {
-    await register();
+    await registerUser();
 
     expect(fakeApi.getRequests('post', '/registration')[0].form).toMatchObject({
       name: 'Joana Ferreira',
@@ -122,7 +122,7 @@ describe('form', () => {
       new Refusal(413, 'image_too_large', 'Foto grande demais.', { field: 'selfie' }),
     );
 
-    await register();
+    await registerUser();
 
     expect(screen.getByText('Agora, uma selfie')).toBeOnTheScreen();
     expect(screen.getByText('Foto grande demais.')).toBeOnTheScreen();
@@ -130,7 +130,7 @@ describe('form', () => {
 
   it('resends the same data after a timeout', async () => {
     fakeApi.failNext('post', '/registration', 'timeout');
-    await register();
+    await registerUser();
 
     await enterPin(NEW_PIN);
     await advanceTime(100);
@@ -140,7 +140,7 @@ describe('form', () => {
 
   it('keeps the data while an expired verification is renewed', async () => {
     fakeApi.failNext('post', '/registration', new Refusal(401, 'verification_expired', 'A confirmação venceu.'));
-    await register();
+    await registerUser();
 
     await verifyPhone();
     await createPin();

@@ -13,7 +13,7 @@ const MAXIMUM_AGE_YEARS = 120;
 const FULL_NAME_PATTERN = /^[^\s\d]+(?:\s+[^\s\d]+)+$/;
 
 // The message is looked up during validation, so that it follows the current language.
-const describeError = (key: ParseKeys<'auth'>) => ({ error: () => i18n.t(key, { ns: 'auth' }), abort: true });
+const buildErrorOptions = (key: ParseKeys<'auth'>) => ({ error: () => i18n.t(key, { ns: 'auth' }), abort: true });
 
 function computeCheckDigit(digits: string): number {
   const weightedSum = [...digits].reduce((sum, digit, index) => sum + Number(digit) * (digits.length + 1 - index), 0);
@@ -35,24 +35,24 @@ function getAgeYears(text: string): number {
 const requirePhoto = () => z.custom<PickedImage | null>().pipe(z.custom<PickedImage>(Boolean));
 
 export const phoneSchema = z.object({
-  phone: z.string().refine((text) => /^[1-9]{2}9\d{8}$/.test(extractDigits(text)), describeError('errors.phone')),
+  phone: z.string().refine((text) => /^[1-9]{2}9\d{8}$/.test(extractDigits(text)), buildErrorOptions('errors.phone')),
 });
 
 export const identitySchema = z.object({
-  cpf: z.string().refine(isValidCpf, describeError('errors.cpf')),
+  cpf: z.string().refine(isValidCpf, buildErrorOptions('errors.cpf')),
   documentPhoto: requirePhoto(),
   selfie: requirePhoto(),
 });
 
 export const applicationSchema = identitySchema.extend({
-  name: z.string().trim().regex(FULL_NAME_PATTERN, describeError('errors.name')),
+  name: z.string().trim().regex(FULL_NAME_PATTERN, buildErrorOptions('errors.name')),
   birthDate: z
     .string()
     .refine(
       (text) => getAgeYears(text) >= 0 && getAgeYears(text) <= MAXIMUM_AGE_YEARS,
-      describeError('errors.birthDate'),
+      buildErrorOptions('errors.birthDate'),
     )
-    .refine((text) => getAgeYears(text) >= MINIMUM_AGE_YEARS, describeError('errors.underage')),
+    .refine((text) => getAgeYears(text) >= MINIMUM_AGE_YEARS, buildErrorOptions('errors.underage')),
   address: addressSchema,
 });
 

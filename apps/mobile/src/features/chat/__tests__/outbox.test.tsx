@@ -15,7 +15,7 @@ const listSentTexts = () =>
     .reverse()
     .slice(1);
 
-async function reconnect(): Promise<void> {
+async function reconnectNetwork(): Promise<void> {
   await setOnline(true);
   for (let step = 0; step < 3; step += 1) await advanceTime(50);
 }
@@ -26,7 +26,7 @@ describe('offline', () => {
 
     await sendMessage('Estou sem sinal');
     expect(getNewestMessage()).toHaveTextContent(/Estou sem sinal.*Na fila/);
-    await reconnect();
+    await reconnectNetwork();
 
     expect(getNewestMessage()).toHaveTextContent(/Estou sem sinal.*Enviada/);
   });
@@ -37,7 +37,7 @@ describe('offline', () => {
     await sendMessage('Segunda');
     fakeApi.failNext('post', '/chat', 'timeout');
 
-    await reconnect();
+    await reconnectNetwork();
     await advanceTime(2_000);
     await advanceTime(50);
 
@@ -61,7 +61,7 @@ describe('offline', () => {
     useOutboxStore.setState(useOutboxStore.getInitialState());
 
     await launchApp(app.services, { route: '/chat' });
-    await reconnect();
+    await reconnectNetwork();
 
     expect(listSentTexts()).toEqual(['Estou sem sinal']);
   });

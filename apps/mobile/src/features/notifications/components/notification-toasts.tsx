@@ -13,7 +13,7 @@ import { useOpenNotification } from '../hooks/use-open-notification';
 /** These screens are shown to a payer and confirm payments themselves. A toast would cover their QR code. */
 const PAYER_FACING_ROUTES = /^\/receive(\/point-of-sale|\/charges\/(?!new$).+)?$/;
 
-function isShownOn(pathname: string, notification: Notification): boolean {
+function isShownOnRoute(pathname: string, notification: Notification): boolean {
   if (pathname === '/registration/status') return notification.subjectType === 'profile';
   return pathname === '/notifications' || pathname === getSubjectRoute(notification);
 }
@@ -29,7 +29,12 @@ export function NotificationToasts() {
   const latestId = useRef<string | null | undefined>(undefined);
 
   const announceNotification = useEffectEvent((notification: Notification) => {
-    if (notification.isRead || isShownOn(pathname, notification) || isAppLocked || PAYER_FACING_ROUTES.test(pathname))
+    if (
+      notification.isRead ||
+      isShownOnRoute(pathname, notification) ||
+      isAppLocked ||
+      PAYER_FACING_ROUTES.test(pathname)
+    )
       return;
     showToast(maskAmounts(notification.title), {
       description: maskAmounts(notification.body),

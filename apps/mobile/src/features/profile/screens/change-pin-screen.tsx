@@ -6,14 +6,14 @@ import { api } from '@/shared/api';
 import { StepScreen } from '@/shared/components/step-screen';
 import { showToast } from '@/shared/components/ui';
 import { useBackInterception } from '@/shared/lib/use-back-interception';
-import { useIsBefore } from '@/shared/lib/use-countdown';
+import { useIsBeforeDeadline } from '@/shared/lib/use-countdown';
 import { NewPinEntry, PinEntry } from '@/shared/pin';
 import { useCurrentUser, usePinLockedUntil } from '@/shared/session';
 
 export function ChangePinScreen() {
   const { t } = useTranslation('profile', { keyPrefix: 'changePin' });
   const { birthDate } = useCurrentUser();
-  const isPinLocked = useIsBefore(usePinLockedUntil());
+  const isPinLocked = useIsBeforeDeadline(usePinLockedUntil());
   const [newPin, setNewPin] = useState('');
   useBackInterception(newPin !== '' && !isPinLocked, () => setNewPin(''));
 

@@ -39,7 +39,7 @@ export function storeCharge(charge: ChargeDetail): void {
 }
 
 /** Lets a charge open from the list at once, offline too. Its payments follow with the next fetch. */
-export function primeCharge(charge: Charge): void {
+export function storeListedCharge(charge: Charge): void {
   const queryKey = buildChargeKey(charge.id);
   const payments = queryClient.getQueryData<ChargeDetail>(queryKey)?.payments ?? [];
   queryClient.setQueryData<ChargeDetail>(queryKey, { ...charge, payments });

@@ -10,7 +10,7 @@ import { Amount, Badge, ListRow, Text } from '@/shared/components/ui';
 import { formatTime } from '@/shared/lib/dates';
 import { useDateFormat } from '@/shared/lib/use-date-format';
 
-import { type Charge, primeCharge } from '../api/charges';
+import { type Charge, storeListedCharge } from '../api/charges';
 
 export const CHARGE_STATUS_STYLES = {
   open: { icon: QrCode, tone: 'primary' },
@@ -26,7 +26,7 @@ export function ChargeRow({ charge }: { charge: Charge }) {
   const color = tone === 'neutral' ? 'mutedText' : 'text';
 
   function openCharge(): void {
-    primeCharge(charge);
+    storeListedCharge(charge);
     router.push(`/receive/charges/${charge.id}`);
   }
 

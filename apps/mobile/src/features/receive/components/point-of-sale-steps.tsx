@@ -26,7 +26,7 @@ interface StepProps {
   pointOfSale: PointOfSale;
 }
 
-function StepScreen({ pointOfSale, ...screenProps }: StepProps & { footer: ReactNode; children: ReactNode }) {
+function PointOfSaleFrame({ pointOfSale, ...screenProps }: StepProps & { footer: ReactNode; children: ReactNode }) {
   const { t } = useTranslation('receive');
   const { isMuted, toggleMute, sale, confirmedPayment, endSale } = pointOfSale;
   const isKeypad = !sale && !confirmedPayment;
@@ -70,7 +70,7 @@ export function KeypadStep({ pointOfSale }: StepProps) {
   const label = typedCents ? t('pointOfSale.charge', { amount: formatMoney(typedCents) }) : t('pointOfSale.showCode');
 
   return (
-    <StepScreen
+    <PointOfSaleFrame
       pointOfSale={pointOfSale}
       footer={
         <Button
@@ -89,7 +89,7 @@ export function KeypadStep({ pointOfSale }: StepProps) {
         <LargeAmount cents={typedCents} size="large" color={typedCents ? 'text' : 'mutedText'} />
       </View>
       <AmountKeypad valueCents={typedCents} onChange={changeAmount} />
-    </StepScreen>
+    </PointOfSaleFrame>
   );
 }
 
@@ -127,7 +127,7 @@ export function CodeStep({ pointOfSale, sale, reusableCode }: StepProps & { sale
   );
 
   return (
-    <StepScreen pointOfSale={pointOfSale} footer={footer}>
+    <PointOfSaleFrame pointOfSale={pointOfSale} footer={footer}>
       {!canConfirm && <UnconfirmableBanner isCompact />}
       <PaymentNotices pointOfSale={pointOfSale} />
       <View className="grow items-center justify-center gap-2">
@@ -145,7 +145,7 @@ export function CodeStep({ pointOfSale, sale, reusableCode }: StepProps & { sale
         </Text>
         {canConfirm && <LiveBadge />}
       </View>
-    </StepScreen>
+    </PointOfSaleFrame>
   );
 }
 
@@ -154,11 +154,11 @@ export function ConfirmationStep({ pointOfSale, payment }: StepProps & { payment
   const { activity, canConfirm, otherPayments, endSale } = pointOfSale;
 
   return (
-    <StepScreen pointOfSale={pointOfSale} footer={<Button label={t('pointOfSale.nextSale')} onPress={endSale} />}>
+    <PointOfSaleFrame pointOfSale={pointOfSale} footer={<Button label={t('pointOfSale.nextSale')} onPress={endSale} />}>
       {/* A receipt would cover this screen, which would then stop announcing payments. */}
       <PaymentConfirmation payment={payment} otherPayments={otherPayments} hasReceiptLinks={false}>
         <TodayTotal activity={activity} canConfirm={canConfirm} />
       </PaymentConfirmation>
-    </StepScreen>
+    </PointOfSaleFrame>
   );
 }

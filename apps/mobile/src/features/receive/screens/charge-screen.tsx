@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryFallback, Screen } from '@/shared/components/ui';
 import { playHaptic } from '@/shared/lib/haptics';
-import { useIsBefore } from '@/shared/lib/use-countdown';
+import { useIsBeforeDeadline } from '@/shared/lib/use-countdown';
 
 import { useCharge } from '../api/charges';
 import type { ReceivedPayment } from '../api/payments';
@@ -18,7 +18,7 @@ export function ChargeScreen() {
   const { chargeId } = useLocalSearchParams<{ chargeId: string }>();
   const query = useCharge(chargeId);
   const charge = query.data;
-  const isBeforeExpiry = useIsBefore(charge?.expiresAt ?? null);
+  const isBeforeExpiry = useIsBeforeDeadline(charge?.expiresAt ?? null);
 
   const [incomingPayments, setIncomingPayments] = useState<ReceivedPayment[]>([]);
   const { canConfirm } = useIncomingPayments((newPayments) => {

@@ -16,7 +16,7 @@ const SEARCH_DELAY_MS = 400;
 
 const buildPastTime = (dayCount: number) => new Date(Date.now() - dayCount * DAY_MS).toISOString();
 
-async function searchFor(text: string) {
+async function typeSearch(text: string) {
   fireEvent.changeText(screen.getByPlaceholderText('Nome ou descrição'), text);
   await advanceTime(SEARCH_DELAY_MS);
 }
@@ -131,7 +131,7 @@ describe('search and filters', () => {
     ];
     await renderApp({ route: '/statement' });
 
-    await searchFor('carla');
+    await typeSearch('carla');
 
     expect(await screen.findByText('Carla Souza')).toBeOnTheScreen();
     expect(screen.queryByText('Ana Lima')).not.toBeOnTheScreen();
@@ -140,7 +140,7 @@ describe('search and filters', () => {
   it('clears a search without results', async () => {
     statement.transactions = [buildTransaction({ counterparty: 'Ana Lima' })];
     await renderApp({ route: '/statement' });
-    await searchFor('zeppelin');
+    await typeSearch('zeppelin');
 
     await pressButton('Limpar filtros');
 

@@ -16,7 +16,7 @@ import { PeriodChips } from '../components/period-chips';
 import { StatementList } from '../components/statement-list';
 import { countSheetFilters, type Period, type StatementFilters } from '../lib/filters';
 
-function useTitle(accountId: string | undefined): string {
+function useStatementTitle(accountId: string | undefined): string {
   const { t } = useTranslation('statement');
   const getAccountName = useAccountName();
   const account = useAccounts().data?.find(({ id }) => id === accountId);
@@ -37,7 +37,7 @@ export function StatementScreen() {
   const period = chosenPeriod ?? (search ? 'all' : 'month');
   const filters: StatementFilters = { ...sheetFilters, period, search };
   const filterCount = countSheetFilters(filters);
-  const title = useTitle(filters.accountId);
+  const title = useStatementTitle(filters.accountId);
 
   const closeSheet = () => setOpenSheet(null);
   const applySheetFilters = (nextFilters: SheetFilters) => {

@@ -1,4 +1,4 @@
-import { planGoal } from '../lib/goal-plan';
+import { calculateGoalPlan } from '../lib/goal-plan';
 
 const TODAY = '2027-01-15';
 
@@ -12,5 +12,5 @@ it.each([
   ['no date', 20_000, null, { kind: 'undated', remainingCents: 80_000 }],
   ['exactly the goal', 100_000, '2027-01-14', { kind: 'reached' }],
 ])('plans a goal of R$ 1.000 with %s', (_description, balanceCents, goalDate, expectedPlan) => {
-  expect(planGoal({ balanceCents, goalCents: 100_000, goalDate }, TODAY)).toMatchObject(expectedPlan);
+  expect(calculateGoalPlan({ balanceCents, goalCents: 100_000, goalDate }, TODAY)).toMatchObject(expectedPlan);
 });

@@ -15,33 +15,33 @@ import {
 
 import { getDateInMonths } from '../lib/goal-plan';
 
-const TRIP_ID = '30000000-0000-4000-8000-000000000001';
+const GOAL_ACCOUNT_ID = '30000000-0000-4000-8000-000000000001';
 
-function renderTrip(overrides = {}, options = {}) {
-  const trip = buildAccount({
-    id: TRIP_ID,
+function renderGoalAccount(overrides = {}, options = {}) {
+  const goalAccount = buildAccount({
+    id: GOAL_ACCOUNT_ID,
     kind: 'goal',
     name: 'Viagem',
     balanceCents: 20_000,
     goalCents: 100_000,
     ...overrides,
   });
-  const accounts = [buildMainAccount({ balanceCents: 90_000 }), trip];
-  return renderApp({ route: `/accounts/${TRIP_ID}`, accounts, ...options });
+  const accounts = [buildMainAccount({ balanceCents: 90_000 }), goalAccount];
+  return renderApp({ route: `/accounts/${GOAL_ACCOUNT_ID}`, accounts, ...options });
 }
 
 const listBalances = () => bank.accounts.map(({ balanceCents }) => balanceCents);
 
 describe('details', () => {
   it('shows the progress and the monthly amount that reaches the goal', async () => {
-    await renderTrip({ goalDate: getDateInMonths(8) });
+    await renderGoalAccount({ goalDate: getDateInMonths(8) });
 
     expect(screen.getByText('20%')).toBeOnTheScreen();
     expect(screen.getByText(/Guarde R\$\s100,00 por mês/)).toBeOnTheScreen();
   });
 
   it('celebrates a passed goal with the bar at 100% and the true amount', async () => {
-    await renderTrip({ balanceCents: 125_000 });
+    await renderGoalAccount({ balanceCents: 125_000 });
 
     expect(screen.getByText('Meta alcançada!')).toBeOnTheScreen();
     expect(screen.getByText('Parabéns, você juntou R$ 1.250,00.')).toBeOnTheScreen();
@@ -49,16 +49,16 @@ describe('details', () => {
   });
 
   it('lists its card and its transactions', async () => {
-    issuer.cards = [buildCard({ accountId: TRIP_ID }), buildCard({ last4: '1111' })];
-    statement.transactions = [buildTransaction({ accountId: TRIP_ID, counterparty: 'Hotel Maré' })];
-    await renderTrip();
+    issuer.cards = [buildCard({ accountId: GOAL_ACCOUNT_ID }), buildCard({ last4: '1111' })];
+    statement.transactions = [buildTransaction({ accountId: GOAL_ACCOUNT_ID, counterparty: 'Hotel Maré' })];
+    await renderGoalAccount();
 
     expect(await screen.findByText('Hotel Maré')).toBeOnTheScreen();
     expect(screen.getByText(/^Virtual/)).toHaveTextContent('Virtual •••• 7305');
   });
 
   it('disables movements while offline', async () => {
-    await renderTrip({}, { isOnline: false });
+    await renderGoalAccount({}, { isOnline: false });
 
     expect(screen.getByRole('button', { name: 'Guardar' })).toBeDisabled();
     expect(screen.getByText(/atualizado às/)).toBeOnTheScreen();
@@ -66,7 +66,7 @@ describe('details', () => {
 
   it('shows a skeleton, and no balance, while the accounts load', async () => {
     fakeApi.delay('get', '/accounts');
-    await renderTrip();
+    await renderGoalAccount();
 
     expect(screen.getByRole('progressbar', { name: /Carregando/ })).toBeOnTheScreen();
     expect(screen.queryByText(/R\$/)).not.toBeOnTheScreen();
@@ -74,14 +74,14 @@ describe('details', () => {
 
   it('offers a retry when the accounts fail to load', async () => {
     fakeApi.fail('get', '/accounts');
-    await renderTrip();
+    await renderGoalAccount();
     await advanceTime(2_000);
 
     expect(await screen.findByRole('button', { name: 'Tentar de novo' })).toBeOnTheScreen();
   });
 
   it('says so when the sub-account no longer exists', async () => {
-    await renderApp({ route: `/accounts/${TRIP_ID}` });
+    await renderApp({ route: `/accounts/${GOAL_ACCOUNT_ID}` });
 
     expect(screen.getByText('Esta subconta não existe mais')).toBeOnTheScreen();
   });
@@ -89,7 +89,7 @@ describe('details', () => {
 
 describe('movements', () => {
   it('moves money in without the PIN', async () => {
-    await renderTrip();
+    await renderGoalAccount();
 
     await pressButton('Guardar');
     await pressKeypad('30000');
@@ -100,7 +100,7 @@ describe('movements', () => {
   });
 
   it('moves everything out with one tap', async () => {
-    await renderTrip();
+    await renderGoalAccount();
 
     await pressButton('Retirar');
     await pressButton(/^Tudo/);
@@ -110,7 +110,7 @@ describe('movements', () => {
   });
 
   it('states a shortfall before sending', async () => {
-    await renderTrip();
+    await renderGoalAccount();
 
     await pressButton('Retirar');
     await pressKeypad('25000');
@@ -120,7 +120,7 @@ describe('movements', () => {
   });
 
   it('moves once when a lost response is retried', async () => {
-    await renderTrip();
+    await renderGoalAccount();
     fakeApi.failNext('post', '/accounts/transfers', 'lostResponse');
     await pressButton('Guardar');
     await pressKeypad('30000');
@@ -137,7 +137,7 @@ describe('movements', () => {
 
 describe('deletion', () => {
   it('offers to empty the sub-account, and then deletes it', async () => {
-    const app = await renderTrip();
+    const app = await renderGoalAccount();
 
     await pressButton('Excluir');
     expect(screen.getByText(/Viagem ainda tem R\$\s200,00/)).toBeOnTheScreen();
@@ -150,7 +150,7 @@ describe('deletion', () => {
   });
 
   it('explains that reserved funds prevent it', async () => {
-    await renderTrip({ balanceCents: 5_000, heldCents: 5_000 });
+    await renderGoalAccount({ balanceCents: 5_000, heldCents: 5_000 });
 
     await pressButton('Excluir');
 
@@ -159,7 +159,7 @@ describe('deletion', () => {
   });
 
   it('offers to move the part of the balance that is not reserved', async () => {
-    await renderTrip({ heldCents: 5_000 });
+    await renderGoalAccount({ heldCents: 5_000 });
 
     await pressButton('Excluir');
     await pressButton(/Mover R\$\s150,00 para a conta principal/);
@@ -169,8 +169,8 @@ describe('deletion', () => {
   });
 
   it('names the cards that it cancels', async () => {
-    issuer.cards = [buildCard({ accountId: TRIP_ID })];
-    await renderTrip({ balanceCents: 0 });
+    issuer.cards = [buildCard({ accountId: GOAL_ACCOUNT_ID })];
+    await renderGoalAccount({ balanceCents: 0 });
 
     await pressButton('Excluir');
 

@@ -7,7 +7,7 @@ import { formatNumericDate, parseNumericDate } from '@/shared/lib/dates';
 import { formatDateInput } from '@/shared/lib/masks';
 import { formatMoney } from '@/shared/lib/money';
 
-import { getDateInMonths, planGoal } from '../lib/goal-plan';
+import { getDateInMonths, calculateGoalPlan } from '../lib/goal-plan';
 import type { SubAccountValues } from '../lib/sub-account-schema';
 
 const SUGGESTED_MONTH_COUNTS = [6, 12, 24] as const;
@@ -15,7 +15,7 @@ const SUGGESTED_MONTH_COUNTS = [6, 12, 24] as const;
 export function GoalFields({ form, balanceCents }: { form: UseFormReturn<SubAccountValues>; balanceCents: number }) {
   const { t } = useTranslation('subAccounts');
   const [goalCents, goalDate] = useWatch({ control: form.control, name: ['goalCents', 'goalDate'] });
-  const plan = planGoal({ balanceCents, goalCents, goalDate: parseNumericDate(goalDate) });
+  const plan = calculateGoalPlan({ balanceCents, goalCents, goalDate: parseNumericDate(goalDate) });
 
   return (
     <>

@@ -6,7 +6,7 @@ import { Card, ProgressBar, Text } from '@/shared/components/ui';
 import { useMaskedMoneyFormat } from '@/shared/lib/hide-balance';
 import { useDateFormat } from '@/shared/lib/use-date-format';
 
-import { planGoal } from '../lib/goal-plan';
+import { calculateGoalPlan } from '../lib/goal-plan';
 import { GoalCelebration } from './goal-celebration';
 
 export function GoalProgress({ account, goalCents }: { account: Account; goalCents: number }) {
@@ -14,7 +14,7 @@ export function GoalProgress({ account, goalCents }: { account: Account; goalCen
   const { formatDate } = useDateFormat();
   const formatAmount = useMaskedMoneyFormat();
   const { balanceCents, goalDate } = account;
-  const plan = planGoal({ balanceCents, goalCents, goalDate });
+  const plan = calculateGoalPlan({ balanceCents, goalCents, goalDate });
   const percentage = Math.min(100, Math.floor((100 * balanceCents) / goalCents));
 
   return (

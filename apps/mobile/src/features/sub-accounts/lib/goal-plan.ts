@@ -18,7 +18,7 @@ function countWholeMonths(startDate: string, endDate: string): number {
 }
 
 /** `today` is a calendar date. The monthly amount is rounded up, so that saving it reaches the goal. */
-export function planGoal({ balanceCents, goalCents, goalDate }: Goal, today = getToday()): GoalPlan {
+export function calculateGoalPlan({ balanceCents, goalCents, goalDate }: Goal, today = getToday()): GoalPlan {
   const remainingCents = goalCents - balanceCents;
   if (remainingCents <= 0) return { kind: 'reached' };
   if (goalDate === null) return { kind: 'undated', remainingCents };

@@ -53,7 +53,7 @@ export function useOwnRequests() {
   });
 }
 
-/** Polls while the request is open and on screen. One that closed without the user answers 404 and keeps its data. */
+/** Polls while the request is open and on screen. One that closed without the user returns 404 and keeps its data. */
 export function useSupportRequest(requestId: string) {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();

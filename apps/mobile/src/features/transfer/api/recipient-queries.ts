@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { api, type Schemas } from '@/shared/api';
 
 export type Recipient = Schemas['RecipientResponse'];
-type RecentRecipient = Schemas['RecentRecipientResponse'];
 type RecipientLookup = Schemas['RecipientLookupRequest'];
 export type Institution = Schemas['InstitutionResponse'];
 

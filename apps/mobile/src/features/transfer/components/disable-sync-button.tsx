@@ -10,7 +10,7 @@ export function DisableSyncButton() {
   const { t } = useTranslation('transfer', { keyPrefix: 'sync.disable' });
   const offlineReason = useOfflineReason();
   const [isConfirming, setIsConfirming] = useState(false);
-  const disabling = useDisableContactSync();
+  const disableContactSync = useDisableContactSync();
 
   function finishDisabling(): void {
     setIsConfirming(false);
@@ -31,9 +31,9 @@ export function DisableSyncButton() {
         description={t('description')}
         confirmLabel={t('confirm')}
         isDestructive
-        isLoading={disabling.isPending}
-        error={disabling.error?.message}
-        onConfirm={() => disabling.mutate(undefined, { onSuccess: finishDisabling })}
+        isLoading={disableContactSync.isPending}
+        error={disableContactSync.error?.message}
+        onConfirm={() => disableContactSync.mutate(undefined, { onSuccess: finishDisabling })}
         onClose={() => setIsConfirming(false)}
       />
     </>

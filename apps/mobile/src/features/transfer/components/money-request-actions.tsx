@@ -18,7 +18,7 @@ function CloseRequestButton({ moneyRequest }: { moneyRequest: MoneyRequest }) {
   const { t } = useTranslation(['transfer', 'common']);
   const offlineReason = useOfflineReason();
   const [isConfirming, setIsConfirming] = useState(false);
-  const closing = useCloseMoneyRequest(moneyRequest);
+  const closeMoneyRequest = useCloseMoneyRequest(moneyRequest);
   const action = moneyRequest.isIncoming ? 'decline' : 'cancel';
 
   return (
@@ -36,9 +36,9 @@ function CloseRequestButton({ moneyRequest }: { moneyRequest: MoneyRequest }) {
         confirmLabel={t(`requests.${action}.confirm`)}
         cancelLabel={t('common:actions.back')}
         isDestructive
-        isLoading={closing.isPending}
-        error={closing.error?.message}
-        onConfirm={() => closing.mutate()}
+        isLoading={closeMoneyRequest.isPending}
+        error={closeMoneyRequest.error?.message}
+        onConfirm={() => closeMoneyRequest.mutate()}
         onClose={() => setIsConfirming(false)}
       />
     </>

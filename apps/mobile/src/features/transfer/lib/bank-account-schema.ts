@@ -6,8 +6,8 @@ export const ACCOUNT_TYPES = ['checking', 'savings', 'payment'] as const;
 
 function requirePattern(pattern: RegExp, field: 'branch' | 'number' | 'taxId') {
   // The message is looked up during validation, so that it follows the current language.
-  const describeError = () => i18n.t(`transfer:bankAccount.errors.${field}`);
-  return z.string().refine((text) => pattern.test(text.replace(/[\s./]/g, '')), { error: describeError });
+  const getErrorMessage = () => i18n.t(`transfer:bankAccount.errors.${field}`);
+  return z.string().refine((text) => pattern.test(text.replace(/[\s./]/g, '')), { error: getErrorMessage });
 }
 
 export const bankAccountSchema = z.object({

@@ -51,9 +51,9 @@ export function ContactsSyncScreen() {
   const isEnabled = Boolean(statusQuery.data?.syncedAt);
 
   async function startSync(): Promise<void> {
-    const answer = await contacts.requestPermission();
-    setPermission(answer);
-    if (answer === 'granted') sync.mutate();
+    const requestedPermission = await contacts.requestPermission();
+    setPermission(requestedPermission);
+    if (requestedPermission === 'granted') sync.mutate();
   }
 
   const footer = (

@@ -21,7 +21,7 @@ const CODE_LABEL = 'Código 4 8 2 9 1 7';
 const STORAGE_KEY = 'ciranda.activeWithdrawalCode';
 const route = '/withdraw';
 
-async function passMinutes(minuteCount) {
+async function advanceMinutes(minuteCount) {
   jest.setSystemTime(Date.now() + minuteCount * 60_000);
   await advanceTime(5_100);
 }
@@ -117,7 +117,7 @@ describe('with an active code', () => {
     addWithdrawalCode();
     await renderApp({ route });
 
-    await passMinutes(5);
+    await advanceMinutes(5);
 
     expect(screen.getByText(/^24:5\d$/)).toBeOnTheScreen();
   });
@@ -138,7 +138,7 @@ describe('with an active code', () => {
     addWithdrawalCode();
     await renderApp({ route });
 
-    await passMinutes(31);
+    await advanceMinutes(31);
     await screen.findByText(/^Nada saiu da sua conta/);
     await pressButton('Gerar outro código');
 
@@ -151,7 +151,7 @@ describe('with an active code', () => {
     await screen.findByLabelText(CODE_LABEL);
     await setOnline(false);
 
-    await passMinutes(31);
+    await advanceMinutes(31);
 
     expect(screen.getByText(/^Se você não sacou/)).toBeOnTheScreen();
   });

@@ -31,12 +31,12 @@ function toActiveCode({ withdrawalCode, code, serverTime }: Schemas['CurrentWith
 async function fetchCurrentWithdrawal(secureStorage: KeyValueStorage): Promise<CurrentWithdrawal> {
   const response = await api.get('/withdrawals/current');
   const activeCode = toActiveCode(response);
-  // An answer that arrives after sign-out must not leave the digits on the phone.
+  // A response that arrives after sign-out must not leave the digits on the phone.
   if (getSession()) await writeActiveCode(secureStorage, activeCode);
   return { activeCode, latestCode: response.withdrawalCode };
 }
 
-/** The digits never enter the stored query cache. Secure storage has them until the server answers. */
+/** The digits never enter the stored query cache. Secure storage has them until the server responds. */
 export function useCurrentWithdrawal() {
   const { secureStorage } = useServices();
   const query = useQuery({
@@ -61,7 +61,7 @@ export function useCurrentWithdrawal() {
   };
 }
 
-/** Forgets the previous answer, so that the screen waits for the new code instead of offering another. */
+/** Clears the cached response, so that the screen waits for the new code instead of offering another. */
 export function resetCurrentWithdrawal(): Promise<void> {
   return queryClient.resetQueries({ queryKey: CURRENT_KEY });
 }

@@ -19,7 +19,7 @@ import { useMoneyRestriction } from '@/shared/session';
 
 import { resetCurrentWithdrawal, type WithdrawalCode, type WithdrawalLimits } from '../api/withdrawal-queries';
 import { useAmountEntry } from '../hooks/use-amount-entry';
-import { findAmountProblem, listPresetAmounts } from '../lib/withdrawal-amount';
+import { findAmountError, listPresetAmounts } from '../lib/withdrawal-amount';
 import { NearestCashPointRow } from './nearest-cash-point-row';
 import { PresetAmounts } from './preset-amounts';
 import { WithdrawFrame } from './withdraw-frame';
@@ -32,7 +32,7 @@ interface AmountStepProps {
   latestCode: WithdrawalCode | null;
 }
 
-function Notice({ latestCode }: Pick<AmountStepProps, 'latestCode'>) {
+function AmountNotice({ latestCode }: Pick<AmountStepProps, 'latestCode'>) {
   const { t } = useTranslation('withdrawals');
   const restriction = useMoneyRestriction();
   if (restriction) return <Banner message={restriction.message} className="mb-1" />;
@@ -58,10 +58,10 @@ export function AmountStep({ limits, latestCode }: AmountStepProps) {
     shortfall: formatMoney(amountCents - (availableCents ?? 0)),
   };
   const isLimitReached = limits.remainingCents < limits.minimumCents;
-  const problem = isLimitReached ? 'limitReached' : findAmountProblem(amountCents, limits, availableCents);
-  const problemMessage = problem && t(`amount.problems.${problem}`, ruleValues);
+  const amountError = isLimitReached ? 'limitReached' : findAmountError(amountCents, limits, availableCents);
+  const errorMessage = amountError && t(`amount.errors.${amountError}`, ruleValues);
   // Every amount starts below the minimum while it is typed.
-  const visibleError = problem === 'belowMinimum' ? null : problemMessage;
+  const visibleError = amountError === 'belowMinimum' ? null : errorMessage;
 
   function openReview(): void {
     setPayment({
@@ -80,14 +80,10 @@ export function AmountStep({ limits, latestCode }: AmountStepProps) {
         )
       }
       footer={
-        <Button
-          label={t('amount.submit')}
-          disabledReason={restriction?.message ?? problemMessage}
-          onPress={openReview}
-        />
+        <Button label={t('amount.submit')} disabledReason={restriction?.message ?? errorMessage} onPress={openReview} />
       }
     >
-      <Notice latestCode={latestCode} />
+      <AmountNotice latestCode={latestCode} />
       {!isShortWindow && <NearestCashPointRow />}
       <View className="grow items-center justify-center gap-1 py-1">
         <LargeAmount cents={amountCents} size="large" color={amountCents === 0 ? 'mutedText' : 'text'} />

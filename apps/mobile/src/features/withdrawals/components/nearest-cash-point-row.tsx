@@ -40,7 +40,7 @@ function NearestOpenPointRow({ userLocation }: { userLocation: Coordinates }) {
   }, [cashPoints, getLocalTime, userLocation]);
   if (!cashPoint) return <MapLinkRow />;
 
-  const facts = [
+  const subtitleParts = [
     formatDistance(calculateDistanceMeters(userLocation, cashPoint)),
     formatOpeningStatus(cashPoint, getOpeningStatus(cashPoint, getLocalTime)),
     ...(isSample ? [t('sample.badge')] : []),
@@ -49,7 +49,7 @@ function NearestOpenPointRow({ userLocation }: { userLocation: Coordinates }) {
     <ListRow
       icon={MapPin}
       title={cashPoint.name}
-      subtitle={facts.join(' · ')}
+      subtitle={subtitleParts.join(' · ')}
       onPress={() => router.push({ pathname: '/withdraw/map', params: { cashPointId: cashPoint.id } })}
     />
   );

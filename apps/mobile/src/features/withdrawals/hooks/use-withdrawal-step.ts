@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { playHaptic } from '@/shared/lib/haptics';
-import { useIsBefore } from '@/shared/lib/use-countdown';
+import { useIsBeforeDeadline } from '@/shared/lib/use-countdown';
 import { openReceipt } from '@/shared/payment';
 
 import type { ActiveCode } from '../api/active-code-storage';
@@ -18,7 +18,7 @@ type WithdrawalStep =
 /** Follows the code that the screen shows until it is used, which opens the receipt, or expires. */
 export function useWithdrawalStep() {
   const { query, isLoading, activeCode, latestCode } = useCurrentWithdrawal();
-  const isBeforeDeadline = useIsBefore(activeCode?.deadline);
+  const isBeforeDeadline = useIsBeforeDeadline(activeCode?.deadline);
   const isInWithdrawalFlow = usePathname().startsWith('/withdraw');
 
   // A cached code is not followed while its refetch runs: it may have been used before this screen opened.

@@ -24,7 +24,7 @@ const STATUS_STYLES = {
 
 const openWithdraw = () => router.dismissTo('/withdraw');
 
-function getDisplayStatus({ status, amountCents, reversedCents }: WithdrawalCode): keyof typeof STATUS_STYLES {
+function getDisplayedStatus({ status, amountCents, reversedCents }: WithdrawalCode): keyof typeof STATUS_STYLES {
   if (reversedCents === 0) return status;
   return reversedCents === amountCents ? 'reversed' : 'partlyReversed';
 }
@@ -33,8 +33,8 @@ function WithdrawalCodeRow({ withdrawalCode }: { withdrawalCode: WithdrawalCode 
   const { t } = useTranslation('withdrawals');
   const { formatRelativeDay } = useDateFormat();
   const { status, createdAt, amountCents, cashPointName, transactionId } = withdrawalCode;
-  const displayStatus = getDisplayStatus(withdrawalCode);
-  const { icon, tone } = STATUS_STYLES[displayStatus];
+  const displayedStatus = getDisplayedStatus(withdrawalCode);
+  const { icon, tone } = STATUS_STYLES[displayedStatus];
 
   const openReceipt = () => router.push(`/receipt/${transactionId}`);
   const handlePress = { active: openWithdraw, used: openReceipt, expired: undefined, cancelled: undefined }[status];
@@ -48,7 +48,7 @@ function WithdrawalCodeRow({ withdrawalCode }: { withdrawalCode: WithdrawalCode 
       trailing={
         <View className="items-end gap-0.5">
           <Amount cents={amountCents} variant="label" color={handlePress ? 'text' : 'mutedText'} />
-          <Badge label={t(`history.status.${displayStatus}`)} tone={tone} />
+          <Badge label={t(`history.status.${displayedStatus}`)} tone={tone} />
         </View>
       }
     />

@@ -24,13 +24,17 @@ export function OfflineBanner({ query, className }: OfflineBannerProps) {
   if (isOnline && !isRefetchError) return null;
 
   const status = t(isOnline ? 'offline.stale' : 'offline.banner');
-  const stamp = t(isToday(dataUpdatedAt) ? 'offline.updatedToday' : 'offline.updatedEarlier', {
+  const updatedAtText = t(isToday(dataUpdatedAt) ? 'offline.updatedToday' : 'offline.updatedEarlier', {
     status,
     date: formatDayMonth(dataUpdatedAt),
     time: formatTime(dataUpdatedAt),
   });
 
   return (
-    <Banner icon={isOnline ? CloudOff : WifiOff} message={dataUpdatedAt > 0 ? stamp : status} className={className} />
+    <Banner
+      icon={isOnline ? CloudOff : WifiOff}
+      message={dataUpdatedAt > 0 ? updatedAtText : status}
+      className={className}
+    />
   );
 }

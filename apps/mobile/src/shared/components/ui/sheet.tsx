@@ -81,7 +81,7 @@ function SheetPanel({ onClose, title, footer, children }: Omit<SheetProps, 'isOp
 }
 
 /** iOS drops a modal that is presented while another is being dismissed, so a sheet that replaces one waits. */
-function useCanPresent(): boolean {
+function useCanPresentModal(): boolean {
   const [canPresent, setCanPresent] = useState(() => openSheetCount === 0);
 
   useEffect(() => {
@@ -99,7 +99,7 @@ function useCanPresent(): boolean {
 function OpenSheet(panelProps: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation('ui');
   const { scheme } = useTheme();
-  const canPresent = useCanPresent();
+  const canPresent = useCanPresentModal();
   if (!canPresent) return null;
 
   return (
