@@ -1,8 +1,7 @@
 import { capture } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
-
-const MARINA_PHONE = '+5511987654321';
+import { MARINA_PHONE } from '../support/seeded-users';
 
 test('home', async ({ page, context, simulator, openApp }) => {
   await openApp(await simulator.signIn(MARINA_PHONE));

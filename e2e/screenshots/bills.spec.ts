@@ -1,7 +1,6 @@
 import { capture } from '../support/capture';
 import { expect, pressKeypad, test } from '../support/fixtures';
-
-const MARINA_PHONE = '+5511987654321';
+import { MARINA_PHONE } from '../support/seeded-users';
 
 test('typed bill', async ({ page, simulator, openApp }) => {
   const bill = { payeeName: 'Condomínio Ipê Amarelo', amountCents: 35_000, daysUntilDue: -12 };

@@ -2,10 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { capture } from '../support/capture';
 import { enterPin, expect, pressKeypad, test } from '../support/fixtures';
-
-const MARINA_PHONE = '+5511987654321';
-const CARLA_PHONE = '+5521987650003';
-const DIEGO_PHONE = '+5519987650006';
+import { CARLA_PHONE, DIEGO_PHONE, MARINA_PHONE } from '../support/seeded-users';
 
 const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
 

@@ -1,9 +1,7 @@
 import { capture } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
-
-const MARINA_PHONE = '+5511987654321';
-const CARLA_PHONE = '+5521987650003';
+import { CARLA_PHONE, MARINA_PHONE } from '../support/seeded-users';
 
 test('threads and conversations', async ({ page, simulator, openApp }) => {
   await openApp(await simulator.signIn(MARINA_PHONE), '/chat');

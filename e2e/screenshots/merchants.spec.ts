@@ -9,8 +9,8 @@ import {
   setDevSetting,
   type TestUser,
 } from '../support/fixtures';
+import { MARINA_PHONE } from '../support/seeded-users';
 
-const MARINA_PHONE = '+5511987654321';
 const BAKERY_CODE = '7K4M9H';
 
 const test = base.extend<{ marina: TestUser }>({

@@ -1,7 +1,6 @@
 import { capture } from '../support/capture';
-import { enterPin, expect, pressKeypad, test } from '../support/fixtures';
+import { enterPin, expect, pressButton, pressKeypad, test } from '../support/fixtures';
 import { createMerchant } from '../support/merchants';
-import { pressButton } from '../support/onboarding';
 import { dropPaymentResponses, WRONG_PIN } from '../support/payment';
 
 test('amount, review and PIN lock', async ({ page, simulator, openApp, createApi }) => {

@@ -1,8 +1,6 @@
 import { capture } from '../support/capture';
-import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/onboarding';
-
-const MARINA_PHONE = '+5511987654321';
+import { expect, pressButton, test } from '../support/fixtures';
+import { MARINA_PHONE } from '../support/seeded-users';
 
 const HEADINGS_BY_SCREEN = {
   'personal-data': 'Dados pessoais',

@@ -2,9 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { capture } from '../support/capture';
 import { expect, pressKeypad, test } from '../support/fixtures';
-
-const MARINA_PHONE = '+5511987654321';
-const ROSA_PHONE = '+5571987650005';
+import { MARINA_PHONE, ROSA_PHONE } from '../support/seeded-users';
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).filter({ visible: true }).last().click();

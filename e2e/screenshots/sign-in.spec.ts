@@ -1,11 +1,9 @@
 import { capture } from '../support/capture';
-import { enterPin, expect, setDevSetting, test } from '../support/fixtures';
+import { enterPin, expect, fillFields, pressButton, setDevSetting, test } from '../support/fixtures';
 import {
   ADDRESS_FIELDS,
   enterSmsCode,
-  fillFields,
   NEW_PIN,
-  pressButton,
   requestSmsCode,
   submitPhotosAndPin,
   verifyPhone,

@@ -3,11 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { capture } from '../support/capture';
 import { API_URL } from '../support/environment';
 import { expect, pressKeypad, test } from '../support/fixtures';
-
-const PHONES = { marina: '+5511987654321', carla: '+5521987650003', rosa: '+5571987650005' };
+import { CARLA_PHONE, MARINA_PHONE, ROSA_PHONE } from '../support/seeded-users';
 
 test('giving', async ({ page, simulator, openApp }) => {
-  await openApp(await simulator.signIn(PHONES.marina), '/support');
+  await openApp(await simulator.signIn(MARINA_PHONE), '/support');
   await expect(page.getByText('Freezer para a banca')).toBeVisible();
   await capture(page, 'give');
 
@@ -37,7 +36,7 @@ test('giving', async ({ page, simulator, openApp }) => {
 });
 
 test('portfolio', async ({ page, simulator, openApp }) => {
-  await openApp(await simulator.signIn(PHONES.marina), '/support/portfolio');
+  await openApp(await simulator.signIn(MARINA_PHONE), '/support/portfolio');
   await expect(page.getByText('Total apoiado')).toBeVisible();
   await capture(page, 'portfolio');
 
@@ -47,7 +46,7 @@ test('portfolio', async ({ page, simulator, openApp }) => {
 });
 
 test('asking', async ({ page, simulator, openApp }) => {
-  await openApp(await simulator.signIn(PHONES.marina), '/support?tab=ask');
+  await openApp(await simulator.signIn(MARINA_PHONE), '/support?tab=ask');
   await page.getByLabel('De quanto você precisa?').fill('1.200');
   await page.getByLabel('Para quê?').fill('Bicicleta de entregas');
   await expect(page.getByText('6 parcelas de')).toBeVisible();
@@ -59,13 +58,13 @@ test('asking', async ({ page, simulator, openApp }) => {
 });
 
 test('an open request', async ({ page, simulator, openApp }) => {
-  await openApp(await simulator.signIn(PHONES.rosa), '/support?tab=ask');
+  await openApp(await simulator.signIn(ROSA_PHONE), '/support?tab=ask');
   await expect(page.getByText('3 pessoas apoiaram')).toBeVisible();
   await capture(page, 'own-open');
 });
 
 test('a request being repaid', async ({ page, simulator, openApp }) => {
-  await openApp(await simulator.signIn(PHONES.carla), '/support?tab=ask');
+  await openApp(await simulator.signIn(CARLA_PHONE), '/support?tab=ask');
   await expect(page.getByRole('button', { name: 'Pagar agora' })).toBeVisible();
   await capture(page, 'own-active');
 
@@ -74,7 +73,7 @@ test('a request being repaid', async ({ page, simulator, openApp }) => {
 });
 
 test('a payoff', async ({ page, simulator, openApp }) => {
-  await openApp(await simulator.signIn(PHONES.carla), '/support?tab=ask');
+  await openApp(await simulator.signIn(CARLA_PHONE), '/support?tab=ask');
   await page.getByRole('button', { name: 'Quitar tudo' }).click();
   await expect(page.getByText('Juros que você economiza')).toBeVisible();
   await capture(page, 'payoff');

@@ -1,8 +1,8 @@
 import { capture } from '../support/capture';
 import { enterPin, expect, pressKeypad, setDevSetting, test } from '../support/fixtures';
 import type { TestUser } from '../support/simulator';
+import { MARINA_PHONE } from '../support/seeded-users';
 
-const MARINA_PHONE = '+5511987654321';
 const LONG_NAME = 'Maria Aparecida da Conceição Albuquerque de Vasconcelos Neta';
 
 test('transfer to a contact', async ({ page, simulator, openApp }) => {

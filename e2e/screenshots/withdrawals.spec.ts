@@ -1,8 +1,7 @@
 import { capture } from '../support/capture';
 import { storeMapCamera, waitUntilMapIsIdle } from '../support/cash-point-map';
 import { enterPin, expect, setDevSetting, test } from '../support/fixtures';
-
-const MARINA_PHONE = '+5511987654321';
+import { MARINA_PHONE } from '../support/seeded-users';
 
 test('withdrawal code', async ({ page, simulator, openApp, advanceClock }) => {
   const user = await simulator.createUser({ balanceCents: 284_760 });

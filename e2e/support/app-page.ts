@@ -1,6 +1,6 @@
 import { appendFileSync } from 'node:fs';
 
-import { expect, type Page, type Request } from '@playwright/test';
+import { expect, type Locator, type Page, type Request } from '@playwright/test';
 
 import { API_URL, LOG_FILE, PREVIEW_URL } from './environment';
 import type { TestUser } from './simulator';
@@ -58,6 +58,21 @@ export async function waitUntilSettled(page: Page): Promise<void> {
   });
 }
 
+export function getHeading(page: Page, name: string): Locator {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+/** Presses the last match, because a sheet follows the screen that it covers in the document. */
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export async function fillFields(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
+  for (const [name, value] of Object.entries(valuesByLabel)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(value);
+  }
+}
+
 async function pressKeys(page: Page, keypadTestId: string, digits: string): Promise<void> {
   const keypad = page.getByTestId(keypadTestId).filter({ visible: true }).last();
   for (const digit of digits) {
@@ -72,6 +87,11 @@ export function pressKeypad(page: Page, digits: string): Promise<void> {
 
 export function enterPin(page: Page, pin: string): Promise<void> {
   return pressKeys(page, 'pin-keypad', pin);
+}
+
+export async function confirmPayment(page: Page, pin: string): Promise<void> {
+  await pressButton(page, 'Continuar');
+  await enterPin(page, pin);
 }
 
 /** Shows `text` to the scanner for `frameCount` frames. The browser's camera fake reads a paste event as a frame. */

@@ -7,7 +7,16 @@ import { Simulator, type TestUser } from './simulator';
 import { UserApi } from './user-api';
 
 export { expect } from '@playwright/test';
-export { enterPin, pressKeypad, scanCode, setDevSetting } from './app-page';
+export {
+  confirmPayment,
+  enterPin,
+  fillFields,
+  getHeading,
+  pressButton,
+  pressKeypad,
+  scanCode,
+  setDevSetting,
+} from './app-page';
 export type { TestUser } from './simulator';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { enterPin } from './app-page';
+import { enterPin, fillFields, pressButton } from './app-page';
 import type { Simulator } from './simulator';
 
 export const NEW_PIN = '482915';
@@ -13,16 +13,6 @@ export const ADDRESS_FIELDS = {
   Cidade: 'Recife',
   UF: 'pe',
 };
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function fillFields(page: Page, valuesByLabel: Record<string, string>): Promise<void> {
-  for (const [name, value] of Object.entries(valuesByLabel)) {
-    await page.getByRole('textbox', { name, exact: true }).fill(value);
-  }
-}
 
 export async function requestSmsCode(page: Page, phone: string): Promise<void> {
   await fillFields(page, { 'Celular com DDD': phone });

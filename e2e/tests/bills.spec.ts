@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { enterPin, expect, test } from '../support/fixtures';
+import { confirmPayment, expect, test } from '../support/fixtures';
 import type { Simulator } from '../support/simulator';
 
 async function issueBill(simulator: Simulator): Promise<string> {
@@ -43,8 +43,7 @@ test('a paid bill leads to its receipt and cannot be paid again', async ({ page,
   await openApp(user, '/bills');
   await openReview(page, line);
 
-  await page.getByRole('button', { name: 'Continuar' }).click();
-  await enterPin(page, user.pin);
+  await confirmPayment(page, user.pin);
   await expect(page.getByRole('heading', { name: 'Boleto pago' })).toBeVisible();
   await page.goto(`/bills?line=${encodeURIComponent(line)}`);
 
@@ -67,8 +66,7 @@ for (const { fault, heading, expectedBalanceCents } of [
     await openApp(user, '/bills');
     await openReview(page, await issueBill(simulator));
     await simulator.post('/faults', { partner: 'bill_service', fault: 'timeout' });
-    await page.getByRole('button', { name: 'Continuar' }).click();
-    await enterPin(page, user.pin);
+    await confirmPayment(page, user.pin);
     await expect(page.getByRole('heading', { name: 'Processando' })).toBeVisible();
 
     await simulator.post('/faults', { partner: 'bill_service', fault });

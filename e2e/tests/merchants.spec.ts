@@ -1,6 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { test as base, enterPin, expect, pressKeypad, scanCode, type TestUser } from '../support/fixtures';
+import {
+  test as base,
+  confirmPayment,
+  enterPin,
+  expect,
+  pressButton,
+  pressKeypad,
+  scanCode,
+  type TestUser,
+} from '../support/fixtures';
 import { createMerchant, type TestMerchant } from '../support/merchants';
 
 const test = base.extend<{ user: TestUser; merchant: TestMerchant }>({
@@ -8,19 +17,10 @@ const test = base.extend<{ user: TestUser; merchant: TestMerchant }>({
   merchant: ({ simulator }, use) => createMerchant(simulator).then(use),
 });
 
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
-
 async function typeCode(page: Page, code: string): Promise<void> {
   await pressButton(page, 'Digitar');
   await page.getByLabel('Código da loja').fill(code);
   await pressButton(page, 'Continuar');
-}
-
-async function confirmPayment(page: Page, user: TestUser): Promise<void> {
-  await pressButton(page, 'Continuar');
-  await enterPin(page, user.pin);
 }
 
 test('a QR code with an amount is paid in two taps from Home', async ({ page, openApp, createApi, user, merchant }) => {
@@ -28,7 +28,7 @@ test('a QR code with an amount is paid in two taps from Home', async ({ page, op
 
   await pressButton(page, 'Pagar');
   await scanCode(page, `${merchant.link}?amount=17.90&order=1042`);
-  await confirmPayment(page, user);
+  await confirmPayment(page, user.pin);
 
   await expect(page.getByText('Pagamento feito')).toBeVisible();
   expect(await createApi(user).getBalanceCents()).toBe(8_210);
@@ -39,7 +39,7 @@ test('a typed code is paid', async ({ page, openApp, createApi, user, merchant }
 
   await typeCode(page, ` ${merchant.code.slice(0, 3)} - ${merchant.code.slice(3)}`.toLowerCase());
   await pressKeypad(page, '2500');
-  await confirmPayment(page, user);
+  await confirmPayment(page, user.pin);
 
   await expect(page.getByText('Pagamento feito')).toBeVisible();
   expect(await createApi(user).getBalanceCents()).toBe(7_500);
@@ -56,7 +56,7 @@ test('a merchant found in the directory is paid', async ({ page, simulator, open
   await expect(page.getByText('Seus pagamentos')).toBeVisible();
   await pressButton(page, 'Pagar');
   await pressKeypad(page, '1200');
-  await confirmPayment(page, user);
+  await confirmPayment(page, user.pin);
 
   await expect(page.getByText('Pagamento feito')).toBeVisible();
   expect(await createApi(user).getBalanceCents()).toBe(8_800);

@@ -1,6 +1,5 @@
-import { test as base, enterPin, expect, pressKeypad, type TestUser } from '../support/fixtures';
+import { test as base, enterPin, expect, pressButton, pressKeypad, type TestUser } from '../support/fixtures';
 import { createMerchant } from '../support/merchants';
-import { pressButton } from '../support/onboarding';
 import { dropPaymentResponses, WRONG_PIN } from '../support/payment';
 
 const test = base.extend<{ user: TestUser; openReview: () => Promise<void> }>({

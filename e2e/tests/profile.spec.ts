@@ -1,5 +1,5 @@
-import { enterPin, expect, test } from '../support/fixtures';
-import { fillFields, NEW_PIN, pressButton, verifyPhone } from '../support/onboarding';
+import { enterPin, expect, fillFields, pressButton, test } from '../support/fixtures';
+import { NEW_PIN, verifyPhone } from '../support/onboarding';
 
 const WELCOME_ACTION = 'Entrar com meu celular';
 

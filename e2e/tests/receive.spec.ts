@@ -3,10 +3,9 @@ import jsQR from 'jsqr';
 import { hasError, isDynamicPix, isStaticPix, parsePix } from 'pix-utils';
 import { PNG } from 'pngjs';
 
-import { enterPin, expect, pressKeypad, test } from '../support/fixtures';
+import { enterPin, expect, getHeading, pressKeypad, test } from '../support/fixtures';
 
 const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).filter({ visible: true });
-const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 /** Reads the QR code from its pixels, as a payer's camera does. */
 async function scanQrCode(page: Page): Promise<string> {

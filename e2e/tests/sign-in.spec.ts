@@ -1,17 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { enterPin, expect, test } from '../support/fixtures';
-import {
-  completeRegistration,
-  fillFields,
-  NEW_PIN,
-  pressButton,
-  submitPhotosAndPin,
-  takePhoto,
-  verifyPhone,
-} from '../support/onboarding';
-
-const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+import { enterPin, expect, fillFields, getHeading, pressButton, test } from '../support/fixtures';
+import { completeRegistration, NEW_PIN, submitPhotosAndPin, takePhoto, verifyPhone } from '../support/onboarding';
 
 async function openReview(consolePage: Page, name: string): Promise<void> {
   await consolePage.getByRole('link', { name }).click();

@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { enterPin, expect, pressKeypad, setDevSetting, test } from '../support/fixtures';
+import { confirmPayment, enterPin, expect, pressKeypad, setDevSetting, test } from '../support/fixtures';
 import type { Simulator } from '../support/simulator';
 
 async function submitAmount(page: Page, digits: string, pin: string): Promise<void> {
   await pressKeypad(page, digits);
-  await page.getByRole('button', { name: 'Continuar' }).click();
-  await enterPin(page, pin);
+  await confirmPayment(page, pin);
 }
 
 async function sendUnansweredPix(page: Page, simulator: Simulator, pin: string): Promise<void> {
