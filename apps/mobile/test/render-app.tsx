@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ComponentType, PropsWithChildren } from 'react';
 
@@ -6,7 +6,7 @@ import { type Services, ServicesContext } from '@/services';
 import type { Topic } from '@/shared/api';
 import { startApp } from '@/start-app';
 
-import { buildApprovedUser, buildMainAccount, TEST_PIN } from './fake-api/factories';
+import { buildApprovedUser, buildMainAccount } from './fake-api/factories';
 import { fakeApi } from './fake-api/server';
 import { bank, type Bank } from './fake-api/state';
 import { setConnected } from './fake-network';
@@ -42,29 +42,6 @@ export async function setOnline(isOnline: boolean): Promise<void> {
 /** Sends the server's `refetch` event. */
 export async function emitRefetch(...topics: Topic[]): Promise<void> {
   await act(async () => openSockets.forEach((socket) => socket.emit('refetch', { topics })));
-}
-
-export async function pressKeypad(digits: string, testId = 'amount-keypad'): Promise<void> {
-  for (const digit of digits) {
-    const keypad = within(await screen.findByTestId(testId));
-    await act(async () => fireEvent.press(keypad.getByRole('button', { name: digit })));
-  }
-}
-
-export async function enterPin(pin = TEST_PIN): Promise<void> {
-  await pressKeypad(pin, 'pin-keypad');
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-export async function fillFields(valuesByLabel: Record<string, string>): Promise<void> {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    const field = await screen.findByLabelText(label);
-    await act(async () => fireEvent.changeText(field, value));
-  }
 }
 
 /** Starts the app from what the device has stored, as a cold start does. */

@@ -8,6 +8,12 @@ type Account = Schemas['AccountResponse'];
 export const TEST_PIN = '482915';
 export const USER_ID = '10000000-0000-4000-8000-000000000001';
 export const MAIN_ACCOUNT_ID = '20000000-0000-4000-8000-000000000001';
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** An ISO timestamp. A negative `dayCount` gives a time in the past. */
+export function addDaysToNow(dayCount: number): string {
+  return new Date(Date.now() + dayCount * DAY_MS).toISOString();
+}
 
 export function buildApprovedUser(overrides: Partial<User> = {}): User {
   return {

@@ -139,6 +139,14 @@ export const fakeApi = {
     return server.requests.filter((request) => request.method === method && request.route === route);
   },
 
+  getRequestBodies<M extends Method>(method: M, route: Route<M>): unknown[] {
+    return fakeApi.getRequests(method, route).map(({ body }) => body);
+  },
+
+  getIdempotencyKeys<M extends Method>(method: M, route: Route<M>): unknown[] {
+    return fakeApi.getRequests(method, route).map(({ headers }) => headers['Idempotency-Key']);
+  },
+
   setReachable(isReachable: boolean): void {
     server.isReachable = isReachable;
   },

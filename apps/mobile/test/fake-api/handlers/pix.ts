@@ -2,11 +2,11 @@ import type { Schemas } from '@/shared/api';
 
 import { createId, defineHandler, defineState, getItemOrRefuse, Refusal } from '../define';
 import { bank, creditAccount, debitAccount, definePaymentHandler, verifyPin } from '../state';
+import { addDaysToNow, DAY_MS } from '../factories';
 
 type Charge = Schemas['ChargeDetailResponse'];
 type Payment = Schemas['ReceivedPaymentResponse'];
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MAXIMUM_KEY_COUNT = 5;
 const OWN_VALUES = { cpf: '111.444.777-35', phone: '(11) 98765-4321', email: null, evp: null };
 
@@ -35,7 +35,7 @@ export function buildCharge(overrides: Partial<Charge> = {}): Charge {
     receivedCents: 0,
     payments: [],
     createdAt: new Date().toISOString(),
-    expiresAt: overrides.amountCents === null ? null : new Date(Date.now() + DAY_MS).toISOString(),
+    expiresAt: overrides.amountCents === null ? null : addDaysToNow(1),
     ...overrides,
   };
 }

@@ -2,13 +2,13 @@ import type { Schemas } from '@/shared/api';
 
 import { createId, defineHandler, defineState, getItemOrRefuse, Refusal } from '../define';
 import { debitAccount, definePaymentHandler, verifyPin } from '../state';
+import { addDaysToNow } from '../factories';
 
 type SupportRequest = Schemas['SupportRequestResponse'];
 type Repayment = Schemas['SupportRepaymentResponse'];
 
 const SUPPORTER_CAP = 0.3;
 const MINIMUM_SHARE_CENTS = 1_000;
-const DAY_MS = 24 * 60 * 60 * 1000;
 const ESTIMATE = { expectedReturnCents: 1_347, savingsReturnCents: 337 };
 
 export const support = defineState(() => ({
@@ -29,7 +29,7 @@ export function buildSupportRequest(overrides: Partial<SupportRequest> = {}): Su
     targetMonthlyRate: '0.02',
     status: 'open',
     createdAt: '2027-01-05T12:00:00Z',
-    expiresAt: new Date(Date.now() + 6 * DAY_MS).toISOString(),
+    expiresAt: addDaysToNow(6),
     ...overrides,
   };
 }

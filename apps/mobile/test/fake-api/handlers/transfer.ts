@@ -2,19 +2,17 @@ import type { Schemas } from '@/shared/api';
 
 import { createId, defineHandler, defineState, getItemOrRefuse } from '../define';
 import { debitAccount, definePaymentHandler, verifyPin } from '../state';
+import { addDaysToNow } from '../factories';
 
 type Contact = Schemas['ContactResponse'];
 type Recipient = Schemas['RecipientResponse'];
 type MoneyRequest = Schemas['MoneyRequestDetailResponse'];
 type Limit = Schemas['LimitResponse'];
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const INSTITUTIONS = [
   { ispb: '90000003', name: 'Banco Buriti', code: '903' },
   { ispb: '90000008', name: 'Banco São Francisco', code: '908' },
 ];
-
-const addDaysToNow = (dayCount: number) => new Date(Date.now() + dayCount * DAY_MS).toISOString();
 
 export function buildContact(displayName = 'Jô'): Contact {
   return { id: createId(), displayName, phone: '+5511987650002' };

@@ -1,5 +1,5 @@
 import { BILL_BARCODE, BILL_LINE, bills } from '@test/fake-api/handlers/bills';
-import { advanceTime, bank, enterPin, fakeApi, pressButton, pressKeypad, Refusal, renderApp } from '@test/index';
+import { advanceTime, bank, confirmPayment, fakeApi, pressButton, pressKeypad, Refusal, renderApp } from '@test/index';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
@@ -10,12 +10,6 @@ const SCANNED_ROUTE = `/bills?line=${BILL_BARCODE}`;
 async function typeLine(text) {
   fireEvent.changeText(await screen.findByLabelText('Código do boleto'), text);
   await advanceTime(50);
-}
-
-async function confirmPayment() {
-  await pressButton('Continuar');
-  await enterPin();
-  await advanceTime(500);
 }
 
 describe('entering the line', () => {

@@ -68,9 +68,7 @@ describe('new card', () => {
     await advanceTime(1_000);
     await pressButton('Criar cartão virtual');
 
-    const [firstKey, secondKey] = fakeApi
-      .getRequests('post', '/cards')
-      .map(({ headers }) => headers['Idempotency-Key']);
+    const [firstKey, secondKey] = fakeApi.getIdempotencyKeys('post', '/cards');
     expect(secondKey).toBe(firstKey);
   });
 });

@@ -2,18 +2,25 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addAgentReply, addChatMessage, addChatThread, chat } from '@test/fake-api/handlers/chat';
-import { advanceTime, createId, emitRefetch, fakeApi, pressButton, renderApp, setOnline } from '@test/index';
+import {
+  addDaysToNow,
+  advanceTime,
+  createId,
+  emitRefetch,
+  fakeApi,
+  pressButton,
+  renderApp,
+  setOnline,
+} from '@test/index';
 
 import { createThread, getNewestMessage, renderThread, sendMessage, typeMessage } from './chat-actions';
-
-const DAY_MS = 86_400_000;
 
 afterEach(() => act(async () => focusManager.setFocused(undefined)));
 
 describe('conversation', () => {
   it('separates messages by day', async () => {
     const thread = addChatThread();
-    addChatMessage(thread, 'Primeira', { createdAt: new Date(Date.now() - DAY_MS).toISOString() });
+    addChatMessage(thread, 'Primeira', { createdAt: addDaysToNow(-1) });
     addChatMessage(thread, 'Segunda');
     addChatMessage(thread, 'Terceira');
 
@@ -32,7 +39,7 @@ describe('conversation', () => {
     expect(screen.getByLabelText('Mensagem')).toHaveDisplayValue('');
   });
 
-  it("shows a live reply with the agent's name and marks it read", async () => {
+  it("shows a live reply with the agent's name", async () => {
     const thread = createThread();
     await renderThread(thread);
 
@@ -42,6 +49,17 @@ describe('conversation', () => {
     await advanceTime(50);
 
     expect(screen.getByText('Caio · Ciranda')).toBeOnTheScreen();
+  });
+
+  it('marks a live reply as read', async () => {
+    const thread = createThread();
+    await renderThread(thread);
+
+    addAgentReply(thread, 'Já estou vendo.');
+    await emitRefetch('chat');
+    await screen.findByText('Já estou vendo.');
+    await advanceTime(50);
+
     expect(thread.unreadCount).toBe(0);
   });
 

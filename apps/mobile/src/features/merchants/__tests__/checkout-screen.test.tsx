@@ -4,6 +4,7 @@ import {
   bank,
   buildAccount,
   buildMainAccount,
+  confirmPayment,
   emitRefetch,
   enterPin,
   fakeApi,
@@ -17,12 +18,6 @@ const CHECKOUT_ROUTE = '/merchants/{code}/checkout';
 
 function renderCheckout(query = '', options = {}) {
   return renderApp({ route: `/m/${MERCHANT_CODE}${query}`, balanceCents: 10_000, ...options });
-}
-
-async function confirmPayment() {
-  await pressButton('Continuar');
-  await enterPin();
-  await advanceTime(500);
 }
 
 it("shows the server's name, CNPJ, category and accreditation", async () => {

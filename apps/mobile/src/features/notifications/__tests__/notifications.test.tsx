@@ -15,7 +15,7 @@ async function deliverNotification(overrides = {}) {
 beforeEach(() => useHideBalanceStore.setState({ isBalanceHidden: false }));
 
 describe('list', () => {
-  it('opens the subject and marks the notification as read', async () => {
+  it('opens the subject of a pressed notification', async () => {
     const notification = buildNotification();
     inbox.notifications = [notification];
     const app = await renderApp({ route: '/notifications' });
@@ -23,6 +23,15 @@ describe('list', () => {
     await pressButton(/Você recebeu/);
 
     expect(app.getPathname()).toBe(`/receipt/${notification.subjectId}`);
+  });
+
+  it('marks a pressed notification as read', async () => {
+    const notification = buildNotification();
+    inbox.notifications = [notification];
+    await renderApp({ route: '/notifications' });
+
+    await pressButton(/Você recebeu/);
+
     expect(notification.isRead).toBe(true);
   });
 

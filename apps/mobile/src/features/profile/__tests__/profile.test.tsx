@@ -30,10 +30,15 @@ async function signOut() {
 }
 
 describe('Profile', () => {
-  it("shows a blocked user's status and disables the Pix keys", async () => {
+  it("shows a blocked user's status", async () => {
     await renderApp({ route: '/profile', user: buildBlockedUser() });
 
     expect(screen.getByText('Sua conta está bloqueada. Veja o motivo.')).toBeOnTheScreen();
+  });
+
+  it('disables the Pix keys for a blocked user', async () => {
+    await renderApp({ route: '/profile', user: buildBlockedUser() });
+
     expect(screen.getByRole('button', { name: 'Chaves Pix' })).toBeDisabled();
   });
 

@@ -45,7 +45,7 @@ describe('new charge', () => {
 
     await pressButton('Criar cobrança');
 
-    const keys = fakeApi.getRequests('post', '/pix/charges').map(({ headers }) => headers['Idempotency-Key']);
+    const keys = fakeApi.getIdempotencyKeys('post', '/pix/charges');
     expect(keys).toEqual([keys[0], keys[0]]);
   });
 });

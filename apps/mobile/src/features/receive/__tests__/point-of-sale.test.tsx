@@ -21,10 +21,15 @@ async function announcePayment(overrides: Parameters<typeof receivePayment>[0] =
 }
 
 describe('point-of-sale mode', () => {
-  it('keeps the screen awake and hides the balance', async () => {
-    const { services } = await renderApp({ route, balanceCents: 284_760 });
+  it('keeps the screen awake', async () => {
+    const { services } = await renderApp({ route });
 
     expect(services.keepAwake.activate).toHaveBeenCalledTimes(1);
+  });
+
+  it('hides the balance', async () => {
+    await renderApp({ route, balanceCents: 284_760 });
+
     expect(screen.queryByText(/2\.847/)).not.toBeOnTheScreen();
   });
 

@@ -53,14 +53,21 @@ describe('Receive', () => {
     expect(setStringAsync).toHaveBeenLastCalledWith(expected);
   });
 
-  it('shares the code as text and as an image', async () => {
+  it('shares the code as text', async () => {
     const { services } = await renderApp({ route: '/receive' });
 
     await pressButton('Compartilhar');
     await pressButton('Enviar copia e cola');
-    await pressButton('Enviar imagem');
 
     expect(services.sharing.shareText).toHaveBeenCalledWith(REUSABLE_CODE);
+  });
+
+  it('shares the code as an image', async () => {
+    const { services } = await renderApp({ route: '/receive' });
+
+    await pressButton('Compartilhar');
+    await pressButton('Enviar imagem');
+
     expect(services.sharing.shareViewAsImage).toHaveBeenCalledTimes(1);
   });
 

@@ -1,9 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pix, receivePayment } from '@test/fake-api/handlers/pix';
-import { enterPin, pressButton, pressKeypad, renderApp } from '@test/index';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { addDaysToNow, enterPin, pressButton, pressKeypad, renderApp } from '@test/index';
 
 function openRefund(overrides: Parameters<typeof receivePayment>[0] = {}) {
   const { transactionId } = receivePayment({ amountCents: 4_800, ...overrides });
@@ -56,7 +54,7 @@ describe('refund', () => {
   });
 
   it('says that the 90 days have passed', async () => {
-    await openRefund({ settledAt: new Date(Date.now() - 91 * DAY_MS).toISOString() });
+    await openRefund({ settledAt: addDaysToNow(-91) });
 
     expect(await screen.findByText('O prazo de devolução terminou')).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildTransaction, statement } from '@test/fake-api/handlers/statement';
 import {
+  addDaysToNow,
   advanceTime,
   buildAccount,
   buildApprovedUser,
@@ -11,10 +12,7 @@ import {
   renderApp,
 } from '@test/index';
 
-const DAY_MS = 86_400_000;
 const SEARCH_DELAY_MS = 400;
-
-const buildPastTime = (dayCount: number) => new Date(Date.now() - dayCount * DAY_MS).toISOString();
 
 async function typeSearch(text: string) {
   fireEvent.changeText(screen.getByPlaceholderText('Nome ou descrição'), text);
@@ -33,7 +31,7 @@ describe('list', () => {
     statement.transactions = [
       buildTransaction(),
       buildTransaction(),
-      buildTransaction({ createdAt: buildPastTime(1) }),
+      buildTransaction({ createdAt: addDaysToNow(-1) }),
     ];
 
     await renderApp({ route: '/statement' });
@@ -75,7 +73,7 @@ describe('list', () => {
   });
 
   it('offers the full history when the period is empty', async () => {
-    statement.transactions = [buildTransaction({ counterparty: 'Ana Lima', createdAt: buildPastTime(60) })];
+    statement.transactions = [buildTransaction({ counterparty: 'Ana Lima', createdAt: addDaysToNow(-60) })];
     await renderApp({ route: '/statement' });
 
     await pressButton('Ver todo o histórico');
@@ -127,7 +125,7 @@ describe('search and filters', () => {
   it('searches the whole history', async () => {
     statement.transactions = [
       buildTransaction({ counterparty: 'Ana Lima' }),
-      buildTransaction({ counterparty: 'Carla Souza', createdAt: buildPastTime(90) }),
+      buildTransaction({ counterparty: 'Carla Souza', createdAt: addDaysToNow(-90) }),
     ];
     await renderApp({ route: '/statement' });
 

@@ -1,16 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { issuer } from '@test/fake-api/handlers/cards';
-import { bank, buildAccount, buildMainAccount, fakeApi, pressButton, Refusal, renderApp } from '@test/index';
-
-const fillField = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
+import {
+  bank,
+  buildAccount,
+  buildMainAccount,
+  fakeApi,
+  fillFields,
+  pressButton,
+  Refusal,
+  renderApp,
+} from '@test/index';
 
 it('creates a goal and opens it', async () => {
   await renderApp({ route: '/accounts/new' });
 
-  fillField('Nome', 'Viagem');
-  fillField('Valor da meta (opcional)', '1.000');
-  fillField('Até quando (opcional)', '25122060');
+  await fillFields({ Nome: 'Viagem', 'Valor da meta (opcional)': '1.000', 'Até quando (opcional)': '25122060' });
   await pressButton('Criar subconta');
 
   expect(await screen.findByText('Meta de R$ 1.000,00')).toBeOnTheScreen();
@@ -21,7 +26,7 @@ it("creates a family sub-account with a card in the dependant's name", async () 
   await renderApp({ route: '/accounts/new' });
 
   fireEvent.press(screen.getByRole('radio', { name: 'Família' }));
-  fillField('Nome', 'Lucas');
+  await fillFields({ Nome: 'Lucas' });
   fireEvent(screen.getByRole('switch', { name: 'Criar cartão virtual' }), 'valueChange', true);
   await pressButton('Criar subconta');
 
@@ -37,7 +42,7 @@ describe('name on the linked card', () => {
 
   async function submitFamilyAccount() {
     fireEvent.press(screen.getByRole('radio', { name: 'Família' }));
-    fillField('Nome', 'Lucas');
+    await fillFields({ Nome: 'Lucas' });
     await pressButton('Criar subconta');
     await screen.findByRole('heading', { name: 'Lucas' });
   }
@@ -52,7 +57,7 @@ describe('name on the linked card', () => {
 
   it('stays as the user typed it', async () => {
     await renderFormWithCard();
-    fillField('Nome no cartão', 'Lucas P Alves');
+    await fillFields({ 'Nome no cartão': 'Lucas P Alves' });
 
     await submitFamilyAccount();
 
@@ -69,7 +74,7 @@ it.each([
 ])('explains %s = "%s"', async (label, text, expectedMessage) => {
   await renderApp({ route: '/accounts/new' });
 
-  fillField(label, text);
+  await fillFields({ [label]: text });
   await pressButton('Criar subconta');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
@@ -79,7 +84,7 @@ it('keeps the form after a refusal, and accepts another attempt', async () => {
   await renderApp({ route: '/accounts/new' });
   fakeApi.failNext('post', '/accounts', new Refusal(409, 'sub_account_limit_reached', 'Você já tem 10 subcontas.'));
 
-  fillField('Nome', 'Viagem');
+  await fillFields({ Nome: 'Viagem' });
   await pressButton('Criar subconta');
 
   expect(await screen.findByText('Você já tem 10 subcontas.')).toBeOnTheScreen();
@@ -105,7 +110,7 @@ describe('editing', () => {
   it('renames a sub-account whose goal date has passed', async () => {
     await openEditor();
 
-    fillField('Nome', 'Férias');
+    await fillFields({ Nome: 'Férias' });
     await pressButton('Salvar');
 
     expect(await screen.findByRole('heading', { name: 'Férias' })).toBeOnTheScreen();
@@ -122,7 +127,7 @@ describe('editing', () => {
 
   it('asks before discarding changes', async () => {
     const app = await openEditor();
-    fillField('Nome', 'Férias');
+    await fillFields({ Nome: 'Férias' });
 
     await pressButton('Voltar');
     expect(app.getPathname()).toMatch(/edit$/);

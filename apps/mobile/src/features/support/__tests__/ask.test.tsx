@@ -7,6 +7,7 @@ import {
   emitRefetch,
   enterPin,
   fakeApi,
+  fillFields,
   pressButton,
   Refusal,
   renderApp,
@@ -16,16 +17,11 @@ import { buildOwnRequest, buildSchedule, support } from '@test/fake-api/handlers
 const ASK_ROUTE = '/support?tab=ask';
 const REVIEW_ROUTE = '/support/review?amountCents=120000&installmentCount=12&purpose=Bicicleta';
 
-async function typeInField(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
-
 describe('asking for support', () => {
   it('quotes the installment for the typed amount and the chosen term', async () => {
     await renderApp({ route: ASK_ROUTE });
 
-    await typeInField('De quanto você precisa?', '1.200');
+    await fillFields({ 'De quanto você precisa?': '1.200' });
     await act(async () => fireEvent.press(screen.getByRole('checkbox', { name: '12x' })));
     await advanceTime(500);
 
@@ -35,7 +31,7 @@ describe('asking for support', () => {
 
   it('keeps the typed purpose after a visit to the other tab', async () => {
     await renderApp({ route: ASK_ROUTE });
-    await typeInField('Para quê?', 'Bicicleta');
+    await fillFields({ 'Para quê?': 'Bicicleta' });
 
     for (const name of ['Apoiar', 'Pedir']) {
       await act(async () => fireEvent.press(screen.getByRole('tab', { name })));
@@ -46,7 +42,7 @@ describe('asking for support', () => {
 
   it('asks for the purpose before the review', async () => {
     await renderApp({ route: ASK_ROUTE });
-    await typeInField('De quanto você precisa?', '1.200');
+    await fillFields({ 'De quanto você precisa?': '1.200' });
 
     await pressButton('Continuar');
 

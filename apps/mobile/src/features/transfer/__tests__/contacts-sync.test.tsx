@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import type { DeviceContact, PermissionState } from '@/services';
-import type { Schemas } from '@/shared/api';
 import { buildContact, transfers } from '@test/fake-api/handlers/transfer';
 import { advanceTime, fakeApi, pressButton, renderApp } from '@test/index';
 
@@ -18,8 +17,7 @@ function renderWithAddressBook(route: string, permission: PermissionState, addre
   return renderApp({ route, services: { contacts } });
 }
 
-const getBatches = () =>
-  fakeApi.getRequests('post', '/contacts/sync').map((request) => request.body as Schemas['ContactSyncRequest']);
+const getBatches = () => fakeApi.getRequestBodies('post', '/contacts/sync');
 
 describe('contacts sync', () => {
   it('explains before it asks for the permission', async () => {

@@ -5,7 +5,7 @@ import { advanceTime, emitRefetch, enterPin, fakeApi, pressButton, pressKeypad, 
 
 const KEY_ROUTE = '/transfer/pix?code=helena@example.com';
 
-const getLookups = () => fakeApi.getRequests('post', '/recipients/lookup').map((request) => request.body);
+const getLookups = () => fakeApi.getRequestBodies('post', '/recipients/lookup');
 
 async function payAmount(digits: string) {
   await pressKeypad(digits);

@@ -13,7 +13,7 @@ async function typeSearch(text: string) {
   await advanceTime(400);
 }
 
-const getLookups = () => fakeApi.getRequests('post', '/recipients/lookup').map((request) => request.body);
+const getLookups = () => fakeApi.getRequestBodies('post', '/recipients/lookup');
 
 describe('Transfer', () => {
   it('offers contacts sync when there are no contacts', async () => {

@@ -95,10 +95,15 @@ describe('loadAssets', () => {
 });
 
 describe('MapView', () => {
-  it('passes the style and a camera that stops at zoom 13', () => {
+  it('passes the style to the map', () => {
     renderMapView();
 
     expect(screen.getByTestId('Map').props.mapStyle).toBe(MAP_STYLE);
+  });
+
+  it('passes a camera that stops at zoom 13', () => {
+    renderMapView();
+
     expect(screen.getByTestId('Camera').props).toMatchObject({
       initialViewState: { center: [-52, -15], zoom: 3 },
       maxZoom: 13,
@@ -126,15 +131,25 @@ describe('MapView', () => {
     expect(mockEaseTo).toHaveBeenCalledWith({ center: [-43.2, -22.9], zoom: 9, duration: 400 });
   });
 
-  it('reports the point nearest to a press, and keeps the press from reaching the map', async () => {
+  it('reports the point nearest to a press', async () => {
     const { onPointPress } = renderMapView();
+
+    await pressSource(
+      [-43.2, -22.9],
+      [buildFeature([-43.25, -22.9], { id: 'far' }), buildFeature([-43.21, -22.9], { id: 'near' })],
+    );
+
+    expect(onPointPress).toHaveBeenCalledWith('near');
+  });
+
+  it('stops the propagation of a press on a point', async () => {
+    renderMapView();
 
     const event = await pressSource(
       [-43.2, -22.9],
       [buildFeature([-43.25, -22.9], { id: 'far' }), buildFeature([-43.21, -22.9], { id: 'near' })],
     );
 
-    expect(onPointPress).toHaveBeenCalledWith('near');
     expect(event.stopPropagation).toHaveBeenCalled();
   });
 

@@ -12,7 +12,7 @@ import { getSession, restoreSession, saveSession } from '@/shared/session/sessio
 const unauthenticated = new Refusal(401, 'unauthenticated', 'Sua sessão terminou.');
 const { crashReporter } = createFakeServices();
 
-const listKeys = () => fakeApi.getRequests('patch', '/me').map(({ headers }) => headers['Idempotency-Key']);
+const getIdempotencyKeys = () => fakeApi.getIdempotencyKeys('patch', '/me');
 
 beforeEach(async () => {
   configureApiClient('https://api.test', crashReporter);
@@ -99,13 +99,13 @@ describe('useApiMutation', () => {
 
     await mutateTwice();
 
-    expect(new Set(listKeys()).size).toBe(expectedKeyCount);
+    expect(new Set(getIdempotencyKeys()).size).toBe(expectedKeyCount);
   });
 
   it('takes a new key after a success', async () => {
     await mutateTwice();
 
-    expect(new Set(listKeys()).size).toBe(2);
+    expect(new Set(getIdempotencyKeys()).size).toBe(2);
   });
 });
 

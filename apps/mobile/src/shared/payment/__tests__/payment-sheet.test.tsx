@@ -20,7 +20,7 @@ const WRONG_PIN = '000111';
 const DOUBLE_TAP_INTERVAL_MS = 400;
 const limitRefusal = new Refusal(422, 'limit_exceeded', 'Acima do seu limite.');
 
-const listKeys = () => fakeApi.getRequests('post', '/p2p').map(({ headers }) => headers['Idempotency-Key']);
+const getIdempotencyKeys = () => fakeApi.getIdempotencyKeys('post', '/p2p');
 const getBalanceCents = () => bank.accounts[0].balanceCents;
 
 async function readStorage() {
@@ -71,7 +71,7 @@ describe('review', () => {
 
     await enterPin();
 
-    expect(await readStorage()).toContain(listKeys()[0]);
+    expect(await readStorage()).toContain(getIdempotencyKeys()[0]);
     expect(await readStorage()).not.toContain(TEST_PIN);
   });
 
@@ -114,7 +114,7 @@ describe('wrong PIN', () => {
   it('keeps the key for the next attempt', async () => {
     await enterWrongPins(2);
 
-    expect(listKeys()[1]).toBe(listKeys()[0]);
+    expect(getIdempotencyKeys()[1]).toBe(getIdempotencyKeys()[0]);
   });
 
   it('counts the lock down after the fifth attempt', async () => {
@@ -158,7 +158,7 @@ describe('refusal', () => {
     await reopenReview();
     await enterPin();
 
-    expect(new Set(listKeys()).size).toBe(2);
+    expect(new Set(getIdempotencyKeys()).size).toBe(2);
   });
 
   it('closes the sheet when the feature handles the code', async () => {
@@ -204,7 +204,7 @@ describe('no response', () => {
 
     await enterPin();
 
-    expect(listKeys()).toEqual([listKeys()[0], listKeys()[0]]);
+    expect(getIdempotencyKeys()).toEqual([getIdempotencyKeys()[0], getIdempotencyKeys()[0]]);
     expect(getBalanceCents()).toBe(7_000);
   });
 
@@ -246,7 +246,7 @@ describe('no response', () => {
     await launchApp(view.services, { routes: buildRoutes() });
 
     expect(await screen.findByText('Comprovante')).toBeOnTheScreen();
-    expect(listKeys()).toHaveLength(1);
+    expect(getIdempotencyKeys()).toHaveLength(1);
   });
 
   it('reopens the review with the same key after a restart', async () => {
@@ -257,6 +257,6 @@ describe('no response', () => {
 
     await enterPin();
 
-    expect(listKeys()).toEqual([listKeys()[0], listKeys()[0]]);
+    expect(getIdempotencyKeys()).toEqual([getIdempotencyKeys()[0], getIdempotencyKeys()[0]]);
   });
 });
