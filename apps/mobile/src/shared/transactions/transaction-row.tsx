@@ -11,7 +11,6 @@ import Send from 'lucide-react-native/icons/send';
 import Store from 'lucide-react-native/icons/store';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount, Avatar, Badge, ListRow, type IconComponent } from '@/shared/components/ui';
 import { formatTime } from '@/shared/lib/dates';
@@ -63,16 +62,15 @@ function TransactionAmount({ transaction }: { transaction: Transaction }) {
   const directionColor = direction === 'in' ? 'success' : 'text';
 
   return (
-    <View className="max-w-[55%] items-end gap-0.5">
+    <>
       <Amount
         cents={direction === 'in' ? amountCents : -amountCents}
         isSigned
         color={isVoid ? 'mutedText' : directionColor}
-        maxFontSizeMultiplier={1.3}
         style={status === 'failed' && { textDecorationLine: 'line-through' }}
       />
       {displayedStatus && <Badge tone={STATUS_TONES[displayedStatus]} label={t(`statuses.${displayedStatus}`)} />}
-    </View>
+    </>
   );
 }
 
@@ -100,7 +98,7 @@ export function TransactionRow({ transaction, isGroupedByDay = false, hasDivider
       subtitleLineCount={2}
       icon={icon}
       leading={icon ? undefined : <Avatar name={name} />}
-      trailing={<TransactionAmount transaction={transaction} />}
+      detail={<TransactionAmount transaction={transaction} />}
       hasDivider={hasDivider}
       onPress={() => router.push(hasActiveCode ? '/withdraw' : `/receipt/${id}`)}
     />

@@ -74,7 +74,7 @@ export function BillReviewStep({ quote, isRefreshed, onQuoteExpired }: BillRevie
             tone="primary"
             title={quote.payeeName}
             subtitle={quote.payeeTaxId && `${getTaxIdLabel(quote.payeeTaxId)} ${quote.payeeTaxId}`}
-            trailing={quote.isOverdue && <Badge label={t('review.overdue')} tone="warning" />}
+            detail={quote.isOverdue && <Badge label={t('review.overdue')} tone="warning" />}
           />
           {quote.amountCents === null && (
             <Text variant="caption" color="primary" className="mt-2 text-center">

@@ -29,14 +29,14 @@ function PurchaseAmount({ purchase }: { purchase: CardPurchase }) {
   const isCharged = purchase.status === 'authorized' || purchase.status === 'settled';
 
   return (
-    <View className="max-w-[50%] items-end">
-      <Amount cents={isCharged ? -purchase.amountCents : purchase.amountCents} maxFontSizeMultiplier={1.3} />
+    <>
+      <Amount cents={isCharged ? -purchase.amountCents : purchase.amountCents} />
       {state !== 'settled' && (
         <Text variant="caption" weight="semibold" color={PURCHASE_STATE_COLORS[state]} className="text-right">
           {t(`purchaseStates.${state}`)}
         </Text>
       )}
-    </View>
+    </>
   );
 }
 
@@ -55,7 +55,7 @@ export function PurchaseRow({ purchase, fix, onPress }: PurchaseRowProps) {
         title={purchase.merchantName}
         subtitle={subtitle}
         icon={getPurchaseIcon(purchase)}
-        trailing={<PurchaseAmount purchase={purchase} />}
+        detail={<PurchaseAmount purchase={purchase} />}
         hasDivider={false}
         onPress={onPress}
       />

@@ -31,7 +31,7 @@ export function MerchantPaymentRow({ payment }: { payment: MerchantPayment }) {
       icon={refundedCents > 0 ? Undo2 : Receipt}
       title={formatRelativeDay(createdAt)}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
-      trailing={
+      detail={
         <Amount
           cents={amountCents}
           color={isFullyRefunded ? 'mutedText' : 'text'}

@@ -21,7 +21,9 @@ export function NotificationRow({ notification, onPress }: { notification: Notif
       tone={isRead ? 'neutral' : 'primary'}
       trailing={
         <View className="items-end gap-1.5 self-start pt-1">
-          <Text variant="caption">{formatTime(createdAt)}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.2}>
+            {formatTime(createdAt)}
+          </Text>
           {!isRead && <View role="img" aria-label={t('unread')} className="h-2.5 w-2.5 rounded-full bg-primary" />}
         </View>
       }

@@ -32,7 +32,7 @@ function DeviceRow({ device, onPress }: { device: Device; onPress: () => void })
         tone="primary"
         title={device.name}
         subtitle={subtitle}
-        trailing={<Badge label={t('current')} />}
+        detail={<Badge label={t('current')} />}
       />
     );
   }

@@ -1,8 +1,9 @@
+import { clsx } from 'clsx';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, BrandMark, Card, DetailRow, QrCode, Text } from '@/shared/components/ui';
+import { Banner, BrandMark, Card, DetailRow, QrCode, Text, useIsTextLarge } from '@/shared/components/ui';
 
 import type { Receipt } from '@/shared/transactions';
 import { useIdentifierRows, usePartyRows, usePurposeRows, type ReceiptRow } from '../hooks/use-receipt-rows';
@@ -21,11 +22,12 @@ function Rows({ rows }: { rows: ReceiptRow[] }) {
 function Verification({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation('receipt');
   const isMerchantPayment = receipt.transaction.type === 'merchant';
+  const isTextLarge = useIsTextLarge();
 
   return (
-    <Card className="flex-row items-center gap-3">
+    <Card className={clsx('items-center gap-3', !isTextLarge && 'flex-row')}>
       <QrCode value={receipt.verificationUrl} label={t('verification.qrLabel')} size={isMerchantPayment ? 112 : 80} />
-      <View className="flex-1">
+      <View className={isTextLarge ? 'self-stretch' : 'flex-1'}>
         <Text variant="caption">{t('verification.code')}</Text>
         <Text variant="label" selectable>
           {receipt.verificationCode}

@@ -4,7 +4,6 @@ import Check from 'lucide-react-native/icons/check';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount, Badge, ListRow, Text } from '@/shared/components/ui';
 import { formatTime } from '@/shared/lib/dates';
@@ -36,8 +35,8 @@ export function ChargeRow({ charge }: { charge: Charge }) {
       tone={tone}
       title={charge.description ?? t('charges.untitled')}
       subtitle={`${formatRelativeDay(charge.createdAt)}, ${formatTime(charge.createdAt)}`}
-      trailing={
-        <View className="items-end gap-0.5">
+      detail={
+        <>
           {charge.amountCents ? (
             <Amount cents={charge.amountCents} color={color} />
           ) : (
@@ -46,7 +45,7 @@ export function ChargeRow({ charge }: { charge: Charge }) {
             </Text>
           )}
           <Badge label={t(`charges.status.${charge.status}`)} tone={tone} />
-        </View>
+        </>
       }
       onPress={openCharge}
     />

@@ -21,7 +21,7 @@ export function PaymentRow({ payment, hasReceiptLink = true }: { payment: Receiv
       leading={<Avatar name={payerName} />}
       title={payerName}
       subtitle={[formatTimeOrDay(payment.settledAt), payment.payerInstitution].filter(Boolean).join(' · ')}
-      trailing={
+      detail={
         <Text variant="label" color="success" isTabular>
           {formatSignedMoney(payment.amountCents)}
         </Text>

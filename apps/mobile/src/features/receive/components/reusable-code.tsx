@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, Text, Touchable, useCopyToClipboard } from '@/shared/components/ui';
+import { Button, Icon, Text, Touchable, useCopyToClipboard, useIsTextLarge } from '@/shared/components/ui';
 import { useCurrentUser, useMoneyRestriction } from '@/shared/session';
 
 import type { ActiveKey } from '../api/keys';
@@ -16,6 +16,7 @@ export function ReusableCode({ pixKey, canConfirm }: { pixKey: ActiveKey; canCon
   const { name } = useCurrentUser();
   const restriction = useMoneyRestriction({ ignore: ['pinLocked'] });
   const copyToClipboard = useCopyToClipboard();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View className="gap-3">
@@ -28,7 +29,12 @@ export function ReusableCode({ pixKey, canConfirm }: { pixKey: ActiveKey; canCon
           className="-mb-1 -mt-2.5 min-h-11 max-w-full flex-row items-center gap-1.5"
           onPress={() => void copyToClipboard(pixKey.value, t('keys.copied'))}
         >
-          <Text variant="caption" numberOfLines={1} ellipsizeMode="middle" className="shrink">
+          <Text
+            variant="caption"
+            numberOfLines={isTextLarge ? 2 : 1}
+            ellipsizeMode="middle"
+            className="shrink text-center"
+          >
             {t('code.key', { key: pixKey.displayValue })}
           </Text>
           <View>

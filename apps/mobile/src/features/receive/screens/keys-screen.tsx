@@ -22,7 +22,7 @@ function KeyRow({ pixKey, onPress }: { pixKey: PixKey; onPress: () => void }) {
       tone="primary"
       title={t(`keys.types.${pixKey.type}`)}
       subtitle={pixKey.displayValue}
-      trailing={pixKey.isActive ? defaultBadge : <Badge label={t('keys.registering')} tone="warning" />}
+      detail={pixKey.isActive ? defaultBadge : <Badge label={t('keys.registering')} tone="warning" />}
       onPress={onPress}
     />
   );

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { clsx } from 'clsx';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, FormTextField, Sheet } from '@/shared/components/ui';
+import { Button, FormTextField, Sheet, useIsTextLarge } from '@/shared/components/ui';
 import { formatNumericDate, getToday } from '@/shared/lib/dates';
 import { formatDateInput } from '@/shared/lib/masks';
 
@@ -18,6 +19,7 @@ interface DateRangeSheetProps {
 
 export function DateRangeSheet({ range, onApply, onClose }: DateRangeSheetProps) {
   const { t } = useTranslation('statement');
+  const isTextLarge = useIsTextLarge();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createDateRangeSchema(t)),
     defaultValues: {
@@ -33,7 +35,7 @@ export function DateRangeSheet({ range, onApply, onClose }: DateRangeSheetProps)
       onClose={onClose}
       footer={<Button label={t('filters.apply')} onPress={handleSubmit(onApply)} />}
     >
-      <View className="flex-row gap-3">
+      <View className={clsx('gap-3', !isTextLarge && 'flex-row')}>
         {(['startDate', 'endDate'] as const).map((name) => (
           <FormTextField
             key={name}
@@ -43,7 +45,7 @@ export function DateRangeSheet({ range, onApply, onClose }: DateRangeSheetProps)
             placeholder={t('dateRange.placeholder')}
             inputMode="numeric"
             mask={formatDateInput}
-            className="flex-1"
+            className={clsx(!isTextLarge && 'flex-1')}
           />
         ))}
       </View>

@@ -2,7 +2,7 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Icon, Text, Touchable } from '@/shared/components/ui';
+import { Avatar, Icon, Text, Touchable, useIsTextLarge } from '@/shared/components/ui';
 
 import type { SupportRequest } from '../api/queries';
 import { useRequestText } from '../hooks/use-request-text';
@@ -25,6 +25,7 @@ export function ContactMark() {
 export function RequestRow({ request }: { request: SupportRequest }) {
   const { t } = useTranslation('support');
   const { formatDeadline, formatRecord } = useRequestText();
+  const isTextLarge = useIsTextLarge();
   const { requester } = request;
   const hasRecord = requester.repaidCount + requester.lateCount > 0;
   const summary = hasRecord ? formatRecord(requester) : t('installments', { count: request.installmentCount });
@@ -35,13 +36,18 @@ export function RequestRow({ request }: { request: SupportRequest }) {
         <View className="flex-row items-center gap-3">
           <Avatar name={requester.firstName} />
           <View className="flex-1">
-            <Text variant="label" numberOfLines={2}>
+            <Text variant="label" numberOfLines={isTextLarge ? 4 : 2}>
               {request.purpose}
             </Text>
             <Text variant="caption">{[requester.firstName, requester.state, summary].join(' · ')}</Text>
             {requester.isContact && <ContactMark />}
+            {isTextLarge && (
+              <View className="mt-1 items-start">
+                <ReturnBadge request={request} />
+              </View>
+            )}
           </View>
-          <ReturnBadge request={request} />
+          {!isTextLarge && <ReturnBadge request={request} />}
         </View>
         <AmountProgress
           label={t('funding')}

@@ -50,7 +50,7 @@ function ShareRow({ share: { id, request, amountCents } }: { share: SupportShare
       leading={<Avatar name={request.requester.firstName} />}
       title={request.purpose}
       subtitle={`${request.requester.firstName} · ${formatAmount(amountCents)}`}
-      trailing={<StatusBadge status={request.status} />}
+      detail={<StatusBadge status={request.status} />}
       onPress={() => router.push(`/support/shares/${id}`)}
     />
   );

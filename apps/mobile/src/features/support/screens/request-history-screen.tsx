@@ -18,7 +18,7 @@ function HistoryRow({ request }: { request: SupportRequest }) {
       icon={HandHeart}
       title={request.purpose}
       subtitle={`${formatAmount(request.amountCents)} · ${formatDate(request.createdAt)}`}
-      trailing={<StatusBadge status={request.status} />}
+      detail={<StatusBadge status={request.status} />}
       onPress={() => openRequest(request.id)}
     />
   );

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount, Avatar, Badge, ListRow, type Tone } from '@/shared/components/ui';
 import { useDateFormat } from '@/shared/lib/use-date-format';
@@ -30,11 +29,11 @@ export function MoneyRequestRow({ moneyRequest }: { moneyRequest: MoneyRequest }
       title={counterparty}
       subtitle={`${t(isIncoming ? 'incoming' : 'outgoing')} · ${formatTimeOrDay(createdAt)}`}
       leading={<Avatar name={counterparty} />}
-      trailing={
-        <View className="items-end gap-0.5">
+      detail={
+        <>
           <Amount cents={amountCents} variant="label" />
           <MoneyRequestBadge moneyRequest={moneyRequest} />
-        </View>
+        </>
       }
       onPress={() => router.push(`/transfer/requests/${id}`)}
     />

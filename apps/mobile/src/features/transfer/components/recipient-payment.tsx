@@ -25,7 +25,7 @@ function RecipientHeader({ recipient }: { recipient: Recipient }) {
         title={name}
         subtitle={`${taxId} · ${institution}`}
         leading={<Avatar name={name} tone="primary" />}
-        trailing={isFirstTime && <Badge label={t('firstTime')} tone="warning" />}
+        detail={isFirstTime && <Badge label={t('firstTime')} tone="warning" />}
       />
       {description ? (
         <Text color="mutedText" className="mt-1 text-center">

@@ -76,7 +76,7 @@ export function BankAccountScreen() {
         tone="primary"
         title={institution.name}
         subtitle={institution.code}
-        trailing={
+        detail={
           <Text variant="label" color="primary">
             {t('bankAccount.change')}
           </Text>

@@ -69,13 +69,13 @@ export function CashPointList({
         title={cashPoint.name}
         subtitle={isNearby ? cashPoint.address : `${cashPoint.city}, ${cashPoint.state}`}
         onPress={() => onSelect(cashPoint)}
-        trailing={
-          <View className="max-w-[42%] items-end">
+        detail={
+          <>
             <Text variant="label">{formatDistance(distanceMeters)}</Text>
             <Text variant="caption" color={status === 'closed' ? 'mutedText' : 'success'} className="text-right">
               {formatOpeningStatus(cashPoint, status)}
             </Text>
-          </View>
+          </>
         }
       />
     );

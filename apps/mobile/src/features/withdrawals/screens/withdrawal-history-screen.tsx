@@ -5,7 +5,6 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Amount, Badge, EmptyState, ListRow, OfflineBanner, PaginatedList, Screen } from '@/shared/components/ui';
 import { formatTime } from '@/shared/lib/dates';
@@ -45,11 +44,11 @@ function WithdrawalCodeRow({ withdrawalCode }: { withdrawalCode: WithdrawalCode 
       title={cashPointName ?? t('history.code')}
       subtitle={`${formatRelativeDay(createdAt)} · ${formatTime(createdAt)}`}
       onPress={handlePress}
-      trailing={
-        <View className="items-end gap-0.5">
+      detail={
+        <>
           <Amount cents={amountCents} variant="label" color={handlePress ? 'text' : 'mutedText'} />
           <Badge label={t(`history.status.${displayedStatus}`)} tone={tone} />
-        </View>
+        </>
       }
     />
   );

@@ -27,7 +27,7 @@ export function ActionTile({ icon, label, isPrimary = false, ...touchableProps }
         >
           <Icon icon={icon} color={isPrimary ? 'onPrimary' : 'primary'} />
         </View>
-        <Text variant="micro" className="text-center">
+        <Text variant="micro" maxFontSizeMultiplier={1.2} className="text-center">
           {label}
         </Text>
       </View>

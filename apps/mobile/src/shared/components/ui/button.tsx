@@ -52,7 +52,12 @@ export function Button({
       >
         {isLoading && <ActivityIndicator color={colors[color]} />}
         {icon && !isLoading && <Icon icon={icon} color={color} size={18} />}
-        <Text color={color} weight={isTextOnly ? 'semibold' : 'bold'} className="shrink text-center">
+        <Text
+          color={color}
+          weight={isTextOnly ? 'semibold' : 'bold'}
+          maxFontSizeMultiplier={1.5}
+          className="shrink text-center"
+        >
           {label}
         </Text>
       </View>

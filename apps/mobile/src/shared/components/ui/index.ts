@@ -43,4 +43,5 @@ export * from './toast';
 export * from './tones';
 export * from './touchable';
 export * from './use-copy-to-clipboard';
+export * from './use-is-text-large';
 export * from './use-refresh-control';

@@ -7,6 +7,7 @@ import { Icon, IconCircle, type IconComponent } from './icon';
 import { Text } from './text';
 import type { Tone } from './tones';
 import { Touchable } from './touchable';
+import { useIsTextLarge } from './use-is-text-large';
 
 export interface ListRowProps {
   title: string;
@@ -18,7 +19,9 @@ export interface ListRowProps {
   tone?: Tone;
   /** Replaces the icon, for example with an Avatar. */
   leading?: ReactNode;
-  /** Replaces the chevron that a pressable row shows. */
+  /** An amount or a status. It replaces the chevron, or goes below the subtitle when the text is large. */
+  detail?: ReactNode;
+  /** A control or an icon that replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   hasDivider?: boolean;
   onPress?: () => void;
@@ -32,11 +35,15 @@ export function ListRow({
   icon,
   tone,
   leading,
+  detail,
   trailing,
   hasDivider = true,
   onPress,
   disabledReason,
 }: ListRowProps) {
+  const isTextLarge = useIsTextLarge();
+  const hasChevron = onPress && !detail;
+
   const content = (
     <View
       className={clsx(
@@ -47,7 +54,7 @@ export function ListRow({
     >
       {leading ?? (icon && <IconCircle icon={icon} tone={tone} />)}
       <View className="flex-1">
-        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'} numberOfLines={2}>
+        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'} numberOfLines={isTextLarge ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? (
@@ -55,8 +62,10 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {detail && isTextLarge ? <View className="flex-row flex-wrap items-center gap-x-2">{detail}</View> : null}
       </View>
-      {trailing ?? (onPress && <Icon icon={ChevronRight} color="mutedText" size={18} />)}
+      {detail && !isTextLarge ? <View className="max-w-[55%] items-end gap-0.5">{detail}</View> : null}
+      {trailing ?? (hasChevron && <Icon icon={ChevronRight} color="mutedText" size={18} />)}
     </View>
   );
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsTextLarge } from './use-is-text-large';
 
 interface SectionHeaderProps {
   title: string;
@@ -13,8 +14,12 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, action, trailing, className }: SectionHeaderProps) {
+  const isTextLarge = useIsTextLarge();
+
   return (
-    <View className={clsx('min-h-11 flex-row items-center justify-between gap-3', className)}>
+    <View
+      className={clsx('min-h-11 flex-row items-center justify-between gap-x-3', isTextLarge && 'flex-wrap', className)}
+    >
       <Text variant="heading" role="heading" className="shrink">
         {title}
       </Text>

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { playHaptic } from '@/shared/lib/haptics';
+import { useTheme } from '@/shared/theme';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -19,6 +20,9 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   className,
 }: SegmentedControlProps<Value>) {
+  // In the dark theme `surface` is darker than the track.
+  const selectedClass = useTheme().scheme === 'dark' ? 'bg-border' : 'bg-surface';
+
   const selectValue = (nextValue: Value) => {
     playHaptic('selection');
     onChange(nextValue);
@@ -37,11 +41,16 @@ export function SegmentedControl<Value extends string | number>({
             isRepeatable
             className={clsx(
               'min-h-9 flex-1 justify-center rounded-full px-2',
-              isSelected ? 'bg-surface' : 'bg-transparent',
+              isSelected ? selectedClass : 'bg-transparent',
             )}
             onPress={() => selectValue(option.value)}
           >
-            <Text variant="label" color={isSelected ? 'text' : 'mutedText'} className="text-center">
+            <Text
+              variant="label"
+              color={isSelected ? 'text' : 'mutedText'}
+              maxFontSizeMultiplier={1.2}
+              className="text-center"
+            >
               {option.label}
             </Text>
           </Touchable>

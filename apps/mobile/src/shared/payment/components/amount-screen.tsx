@@ -1,9 +1,10 @@
+import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { Banner, Button, Chip, LargeAmount, Screen, Text } from '@/shared/components/ui';
+import { Banner, Button, Chip, LargeAmount, Screen, Text, useIsTextLarge } from '@/shared/components/ui';
 import { formatMoney } from '@/shared/lib/money';
 import { type RestrictionReason, useMoneyRestriction } from '@/shared/session';
 
@@ -55,6 +56,7 @@ export function AmountScreen(props: AmountScreenProps) {
   const [note, setNote] = useState(props.initialNote ?? '');
   const [sourceAccountId, setSourceAccountId] = useState(props.initialSourceAccountId);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isTextLarge = useIsTextLarge();
   const restriction = useMoneyRestriction({ ignore: props.ignoredRestrictions });
   const { account } = useSourceAccount(sourceAccountId);
 
@@ -105,7 +107,7 @@ export function AmountScreen(props: AmountScreenProps) {
             {amountError}
           </Text>
         ) : null}
-        <View className="mt-1.5 max-w-full flex-row justify-center gap-2">
+        <View className={clsx('mt-1.5 max-w-full flex-row justify-center gap-x-2', isTextLarge && 'flex-wrap')}>
           {source === 'selectable' && <SourceAccountChip accountId={sourceAccountId} onChange={setSourceAccountId} />}
           {suggestion && <Chip label={suggestion.label} onPress={() => setTypedCents(suggestion.amountCents)} />}
           {props.hasNote && <NoteChip note={note} isPrivate={props.isNotePrivate} onChange={setNote} />}
