@@ -20,7 +20,7 @@ function ThreadBadge({ thread }: { thread: ThreadSummary }) {
         aria-label={t('thread.unread', { count: thread.unreadCount })}
         className="min-w-[22px] items-center rounded-full bg-primary px-1.5 py-0.5"
       >
-        <Text variant="caption" weight="bold" color="onPrimary">
+        <Text variant="caption" weight="bold" color="onPrimary" maxFontSizeMultiplier={1.2}>
           {thread.unreadCount}
         </Text>
       </View>
@@ -41,10 +41,10 @@ export function ThreadRow({ thread }: { thread: ThreadSummary }) {
         <IconCircle icon={SUBJECT_ICONS[thread.subject]} tone={thread.status === 'open' ? 'primary' : 'neutral'} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
-            <Text variant="label" weight={isUnread ? 'bold' : 'semibold'} numberOfLines={1} className="flex-1">
+            <Text variant="label" weight={isUnread ? 'bold' : 'semibold'} numberOfLines={2} className="flex-1">
               {t(`subjects.${thread.subject}`)}
             </Text>
-            <Text variant="caption" color={isUnread ? 'primary' : 'mutedText'}>
+            <Text variant="caption" color={isUnread ? 'primary' : 'mutedText'} maxFontSizeMultiplier={1.2}>
               {formatTimeOrDay(thread.lastMessageAt)}
             </Text>
           </View>

@@ -40,6 +40,7 @@ export function QuickActions() {
           label={t(`actions.${name}`)}
           isPrimary={name === 'receive'}
           disabledReason={restriction?.message}
+          maxFontSizeMultiplier={1.6}
           className={clsx(!isSingleRow && 'w-1/3')}
           onPress={() => router.navigate(`/${name}`)}
         />

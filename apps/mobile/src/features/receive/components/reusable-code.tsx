@@ -26,7 +26,7 @@ export function ReusableCode({ pixKey, canConfirm }: { pixKey: ActiveKey; canCon
         </Text>
         <Touchable
           aria-label={t('keys.copyNamed', { key: pixKey.displayValue })}
-          className="-mb-1 -mt-2.5 min-h-11 max-w-full flex-row items-center gap-1.5"
+          className="-mb-1 -mt-2.5 min-h-11 max-w-full flex-row items-center gap-1.5 py-2.5"
           onPress={() => void copyToClipboard(pixKey.value, t('keys.copied'))}
         >
           <Text

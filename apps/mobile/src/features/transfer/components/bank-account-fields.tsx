@@ -1,8 +1,9 @@
+import { clsx } from 'clsx';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { FormTextField, SegmentedControl } from '@/shared/components/ui';
+import { FormTextField, SegmentedControl, useIsTextLarge } from '@/shared/components/ui';
 import { formatTaxId } from '@/shared/lib/masks';
 
 import { ACCOUNT_TYPES, type BankAccountValues } from '../lib/bank-account-schema';
@@ -17,12 +18,13 @@ const ALPHANUMERIC_INPUT = {
 export function BankAccountFields({ control }: { control: Control<BankAccountValues> }) {
   const { t } = useTranslation('transfer', { keyPrefix: 'bankAccount' });
   const { field: typeField } = useController({ control, name: 'type' });
+  const isTextLarge = useIsTextLarge();
   const typeOptions = ACCOUNT_TYPES.map((value) => ({ value, label: t(`types.${value}`) }));
 
   return (
     <>
       <SegmentedControl options={typeOptions} value={typeField.value} onChange={typeField.onChange} />
-      <View className="flex-row gap-3">
+      <View className={clsx('gap-3', !isTextLarge && 'flex-row')}>
         <FormTextField
           control={control}
           name="branch"
@@ -30,7 +32,7 @@ export function BankAccountFields({ control }: { control: Control<BankAccountVal
           placeholder="0000"
           inputMode="numeric"
           maxLength={10}
-          className="flex-[2]"
+          className={clsx(!isTextLarge && 'flex-[2]')}
         />
         <FormTextField
           control={control}
@@ -38,7 +40,7 @@ export function BankAccountFields({ control }: { control: Control<BankAccountVal
           label={t('number')}
           placeholder="00000-0"
           maxLength={30}
-          className="flex-[3]"
+          className={clsx(!isTextLarge && 'flex-[3]')}
           {...ALPHANUMERIC_INPUT}
         />
       </View>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { Avatar, SectionHeader, Text, Touchable } from '@/shared/components/ui';
+import { Avatar, SectionHeader, Text, Touchable, useIsTextLarge } from '@/shared/components/ui';
 import { getFirstName } from '@/shared/lib/names';
 
 import { useRecentRecipients } from '../api/recipient-queries';
@@ -11,6 +11,7 @@ import { useRecentRecipients } from '../api/recipient-queries';
 export function RecentRecipients({ disabledReason }: { disabledReason?: string }) {
   const { t } = useTranslation('transfer');
   const recipients = useRecentRecipients().data?.items ?? [];
+  const widthClass = useIsTextLarge() ? 'w-32' : 'w-20';
   if (recipients.length === 0) return null;
 
   return (
@@ -30,7 +31,7 @@ export function RecentRecipients({ disabledReason }: { disabledReason?: string }
             disabledReason={disabledReason}
             onPress={() => router.push({ pathname: '/transfer/send', params: { recentRecipientId: id } })}
           >
-            <View className={clsx('w-20 items-center px-1', disabledReason && 'opacity-40')}>
+            <View className={clsx('items-center px-1', widthClass, disabledReason && 'opacity-40')}>
               <Avatar name={name} size={56} tone={kind === 'user' ? 'primary' : 'neutral'} />
               <Text variant="caption" weight="semibold" color="text" numberOfLines={1} className="mt-1.5">
                 {getFirstName(name)}

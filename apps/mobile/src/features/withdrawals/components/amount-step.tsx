@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Banner, Button, IconButton, Keypad, LargeAmount, Text } from '@/shared/components/ui';
+import { Banner, Button, IconButton, Keypad, LargeAmount, Text, useIsTextLarge } from '@/shared/components/ui';
 import { isToday } from '@/shared/lib/dates';
 import { formatCompactMoney, formatMoney } from '@/shared/lib/money';
 import {
@@ -49,7 +49,8 @@ export function AmountStep({ limits, latestCode }: AmountStepProps) {
   const [payment, setPayment] = useState<Payment | null>(null);
   const availableCents = useSourceAccount(accountId).account?.availableCents;
   const restriction = useMoneyRestriction();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isTextLarge = useIsTextLarge();
+  const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isTextLarge;
 
   const ruleValues = {
     minimum: formatCompactMoney(limits.minimumCents),
@@ -75,7 +76,7 @@ export function AmountStep({ limits, latestCode }: AmountStepProps) {
   return (
     <WithdrawFrame
       actions={
-        isShortWindow && (
+        isCompact && (
           <IconButton icon={MapPin} label={t('nearest.findTitle')} onPress={() => router.push('/withdraw/map')} />
         )
       }
@@ -84,7 +85,7 @@ export function AmountStep({ limits, latestCode }: AmountStepProps) {
       }
     >
       <AmountNotice latestCode={latestCode} />
-      {!isShortWindow && <NearestCashPointRow />}
+      {!isCompact && <NearestCashPointRow />}
       <View className="grow items-center justify-center gap-1 py-1">
         <LargeAmount cents={amountCents} size="large" color={amountCents === 0 ? 'mutedText' : 'text'} />
         {availableCents !== undefined && (
@@ -103,7 +104,7 @@ export function AmountStep({ limits, latestCode }: AmountStepProps) {
       <PresetAmounts
         amountsCents={listPresetAmounts(limits)}
         selectedCents={amountCents}
-        isSingleRow={isShortWindow}
+        isSingleRow={isCompact}
         onSelect={selectPreset}
       />
       <View testID="amount-keypad">

@@ -11,11 +11,19 @@ interface ActionTileProps {
   onPress: () => void;
   isPrimary?: boolean;
   disabledReason?: string | null;
+  /** The default fits five tiles in a row. */
+  maxFontSizeMultiplier?: number;
   className?: string;
 }
 
 /** A round shortcut with its label below. */
-export function ActionTile({ icon, label, isPrimary = false, ...touchableProps }: ActionTileProps) {
+export function ActionTile({
+  icon,
+  label,
+  isPrimary = false,
+  maxFontSizeMultiplier = 1.2,
+  ...touchableProps
+}: ActionTileProps) {
   return (
     <Touchable aria-label={label} {...touchableProps}>
       <View className={clsx('items-center gap-1.5', touchableProps.disabledReason && 'opacity-40')}>
@@ -27,7 +35,7 @@ export function ActionTile({ icon, label, isPrimary = false, ...touchableProps }
         >
           <Icon icon={icon} color={isPrimary ? 'onPrimary' : 'primary'} />
         </View>
-        <Text variant="micro" maxFontSizeMultiplier={1.2} className="text-center">
+        <Text variant="micro" maxFontSizeMultiplier={maxFontSizeMultiplier} className="text-center">
           {label}
         </Text>
       </View>

@@ -30,7 +30,7 @@ export function SearchField({ className, ...inputProps }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={80}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.3}
         placeholderTextColor={colors.mutedText}
         selectionColor={colors.primary}
         className="min-h-11 min-w-0 flex-1 py-2 pr-2 font-medium text-[15px] text-text outline-none"

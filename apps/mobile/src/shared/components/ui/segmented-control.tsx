@@ -22,6 +22,8 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>) {
   // In the dark theme `surface` is darker than the track.
   const selectedClass = useTheme().scheme === 'dark' ? 'bg-border' : 'bg-surface';
+  // A third of a narrow window can be less than one word, so three segments take the width of their labels.
+  const widthClass = options.length > 2 ? 'grow' : 'flex-1';
 
   const selectValue = (nextValue: Value) => {
     playHaptic('selection');
@@ -40,7 +42,8 @@ export function SegmentedControl<Value extends string | number>({
             hitSlop={{ top: 4, bottom: 4 }}
             isRepeatable
             className={clsx(
-              'min-h-9 flex-1 justify-center rounded-full px-2',
+              'min-h-9 justify-center rounded-full px-2',
+              widthClass,
               isSelected ? selectedClass : 'bg-transparent',
             )}
             onPress={() => selectValue(option.value)}
