@@ -17,6 +17,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   // Jest leaves one core idle by default, which on two cores is half of them.
   maxWorkers: '100%',
+  // Noon on a Monday in São Paulo, so that no result depends on the day or hour of the run.
+  fakeTimers: { now: Date.parse('2027-01-11T15:00:00Z') },
   testTimeout: 60_000,
   modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
   moduleNameMapper: {

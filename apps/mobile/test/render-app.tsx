@@ -46,7 +46,6 @@ export async function emitRefetch(...topics: Topic[]): Promise<void> {
 
 /** Starts the app from what the device has stored, as a cold start does. */
 export async function launchApp(services: Services, { route = '/', routes = {} }: RenderAppOptions = {}) {
-  jest.useFakeTimers();
   await startApp(services, 'https://api.test');
 
   function Wrapper({ children }: PropsWithChildren) {

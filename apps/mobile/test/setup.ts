@@ -48,6 +48,8 @@ for (const fileName of readdirSync(HANDLERS_DIRECTORY)) {
 httpClient.defaults.adapter = handleAxiosRequest;
 
 beforeEach(async () => {
+  // Returns the clock to the configured time.
+  jest.useFakeTimers();
   await clearSession();
   useSessionStore.setState(useSessionStore.getInitialState());
   usePreferences.setState(usePreferences.getInitialState());

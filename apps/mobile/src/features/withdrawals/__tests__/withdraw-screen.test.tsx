@@ -27,7 +27,6 @@ async function advanceMinutes(minuteCount) {
 }
 
 // Codes are created before the app renders, so no test may inherit a clock that another one advanced.
-afterEach(() => jest.setSystemTime(jest.getRealSystemTime()));
 
 describe('choosing the amount', () => {
   it('shows the code after a preset and the PIN', async () => {

@@ -88,8 +88,6 @@ describe('useApiMutation', () => {
     }
   }
 
-  beforeEach(() => jest.useFakeTimers());
-
   it.each([
     ['reuses the key after a timeout', 'timeout', 1],
     ['reuses the key after a server error', 'serverError', 1],

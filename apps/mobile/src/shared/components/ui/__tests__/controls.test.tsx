@@ -25,8 +25,6 @@ function ControlledAmountField() {
   return <AmountField label="Valor" valueCents={cents} onChangeCents={setCents} />;
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('Button', () => {
   it('acts once on a double tap', () => {
     const onPress = jest.fn();
